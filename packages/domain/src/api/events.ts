@@ -1,0 +1,19 @@
+import type { CircleEvents } from '../circles/circle';
+import type { DeviceEvents } from '../devices/device';
+import type { OccurrenceEvents } from '../reminders/occurrence';
+import type { ReminderEvents } from '../reminders/reminder';
+
+interface SyncEvents {
+  /** The server may have lost events, so the client must refetch. */
+  'sync:required': () => void;
+}
+
+/** Socket.IO events from the server to clients. */
+export type ServerEvents = SyncEvents &
+  CircleEvents &
+  DeviceEvents &
+  OccurrenceEvents &
+  ReminderEvents;
+
+/** Socket.IO events from clients to the server. */
+export type ClientEvents = Record<never, never>;
