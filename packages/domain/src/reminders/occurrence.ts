@@ -15,6 +15,8 @@ import { MAX_REMINDER_NOTE_LENGTH, MAX_REMINDER_TITLE_LENGTH } from './reminder'
 
 export const MISSED_TIMEOUT_MS = 30 * MINUTE_MS;
 export const MAX_SNOOZE_COUNT = 2;
+export const MAX_VIDEO_DURATION_MS = 10_000;
+export const MAX_VIDEO_BYTE_COUNT = 20 * 1024 * 1024;
 export const UNRESOLVED_STATES = ['pending', 'ringing', 'snoozed'] as const;
 
 const confirmationMethodSchema = z.enum(['voice', 'tap', 'video']);

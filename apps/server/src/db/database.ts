@@ -1,0 +1,56 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { DatabaseError, Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import { ConfigError } from '../config';
+
+const MAX_CONNECTION_COUNT = 10;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export const UNIQUE_VIOLATION = '23505';
+export const FOREIGN_KEY_VIOLATION = '23503';
+
+/** The connection pool or a transaction on it. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export function createPool(databaseUrl: string, maxConnectionCount: number, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: maxConnectionCount,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners, a lost connection is an unhandled `error` event.
+  pool.on('error', error => logger.debug({ err: error }, 'Idle database connection was removed'));
+  pool.on('connect', client => {
+    client.on('error', error => logger.warn({ err: error }, 'Database connection failed'));
+  });
+  return pool;
+}
+
+/** Connects and migrates. An advisory lock makes concurrent start-ups migrate once. */
+export async function openDatabase(
+  databaseUrl: string,
+  migrationsDirectory: string,
+  logger: Logger
+): Promise<{ db: Database; pool: Pool }> {
+  const pool = createPool(databaseUrl, MAX_CONNECTION_COUNT, logger);
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new ConfigError(`DATABASE_URL is unreachable: ${error.message || error.code}`);
+  });
+  try {
+    await client.query("select pg_advisory_lock(hashtext('kinbell_migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: migrationsDirectory });
+  } finally {
+    // Closing the connection releases the lock.
+    client.release(true);
+  }
+  return { db: drizzle(pool, { casing: 'snake_case' }), pool };
+}
+
+export function getSqlState(error: unknown): string | undefined {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof DatabaseError ? cause.code : undefined;
+}

@@ -1,0 +1,15 @@
+import { sql } from 'drizzle-orm';
+import { Router } from 'express';
+
+import type { ServerContext } from '../context';
+
+export function createHealthRouter({ db }: ServerContext): Router {
+  const router = Router();
+
+  router.get('/health', async (_request, response) => {
+    await db.execute(sql`select 1`);
+    response.json({ status: 'ok' });
+  });
+
+  return router;
+}

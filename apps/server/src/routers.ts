@@ -1,0 +1,23 @@
+import type { Router } from 'express';
+
+import { createAuthRouter } from './auth/authRoutes';
+import { createCircleRouter } from './circles/circleRoutes';
+import type { ServerContext } from './context';
+import { createDeviceRouter } from './devices/deviceRoutes';
+import { createHealthRouter } from './http/healthRoutes';
+import { createMediaRouter } from './media/mediaRoutes';
+import { createOccurrenceRouter } from './occurrences/occurrenceRoutes';
+import { createReminderRouter } from './reminders/reminderRoutes';
+
+/** Each router declares full paths and is mounted at the root. */
+export function createRouters(context: ServerContext): Router[] {
+  return [
+    createHealthRouter(context),
+    createAuthRouter(context),
+    createDeviceRouter(context),
+    createCircleRouter(context),
+    createReminderRouter(context),
+    createOccurrenceRouter(context),
+    createMediaRouter(context),
+  ];
+}
