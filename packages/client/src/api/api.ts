@@ -1,0 +1,27 @@
+import { type AuthApi, createAuthApi } from './authApi';
+import { type CircleApi, createCircleApi } from './circleApi';
+import { createDeviceApi, type DeviceApi } from './deviceApi';
+import type { HttpClient } from './httpClient';
+import { createMediaApi, type MediaApi } from './mediaApi';
+import { createOccurrenceApi, type OccurrenceApi } from './occurrenceApi';
+import { createReminderApi, type ReminderApi } from './reminderApi';
+
+export interface Api {
+  auth: AuthApi;
+  circles: CircleApi;
+  devices: DeviceApi;
+  media: MediaApi;
+  occurrences: OccurrenceApi;
+  reminders: ReminderApi;
+}
+
+export function createApi(http: HttpClient): Api {
+  return {
+    auth: createAuthApi(http),
+    circles: createCircleApi(http),
+    devices: createDeviceApi(http),
+    media: createMediaApi(http),
+    occurrences: createOccurrenceApi(http),
+    reminders: createReminderApi(http),
+  };
+}
