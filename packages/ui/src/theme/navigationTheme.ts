@@ -1,0 +1,11 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+
+import type { Theme } from './ThemeContext';
+
+export function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...colors, card: colors.surface, notification: colors.danger },
+  };
+}
