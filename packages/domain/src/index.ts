@@ -16,3 +16,4 @@ export * from './reminders/reminder';
 export * from './time/clock';
 export * from './time/durations';
 export * from './time/localDays';
+export * from './transcripts';

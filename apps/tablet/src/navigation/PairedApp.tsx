@@ -1,0 +1,28 @@
+import { createNavigationTheme, useTheme } from '@kinbell/ui';
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { selectCurrentActivity } from '../activity/activitySlice';
+import { AlertOverlay } from '../alerts/AlertOverlay';
+import { useTabletSelector } from '../state/hooks';
+import { TabletNavigator } from './TabletNavigator';
+
+/** The navigator, and above it the overlay of the current activity. */
+export function PairedApp(): ReactElement {
+  const theme = useTheme();
+  const activity = useTabletSelector(selectCurrentActivity);
+  const isCovered = activity !== null && activity !== 'media';
+  return (
+    <NavigationContainer theme={createNavigationTheme(theme)}>
+      <View aria-hidden={isCovered} style={styles.navigator}>
+        <TabletNavigator />
+      </View>
+      <AlertOverlay />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigator: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import {
+  connectionSlice,
+  createPersistence,
+  type Persistor,
+  type RuntimeScope,
+} from '@kinbell/client';
+import { configureStore, type StateFromReducersMapObject, type Store } from '@reduxjs/toolkit';
+
+import { activitySlice } from '../activity/activitySlice';
+import { alertSlice } from '../alerts/alertSlice';
+import { circleSlice } from '../circle/circleSlice';
+import { deviceSlice } from '../device/deviceSlice';
+import { scheduleSlice } from '../reminders/scheduleSlice';
+import { voiceSlice } from '../voice/voiceSlice';
+
+const reducers = {
+  activity: activitySlice.reducer,
+  alert: alertSlice.reducer,
+  circle: circleSlice.reducer,
+  connection: connectionSlice.reducer,
+  device: deviceSlice.reducer,
+  schedule: scheduleSlice.reducer,
+  voice: voiceSlice.reducer,
+};
+
+export type TabletState = StateFromReducersMapObject<typeof reducers>;
+export type TabletStore = Store<TabletState>;
+
+export async function openStore(
+  scope: RuntimeScope
+): Promise<{ store: TabletStore; persistor: Persistor }> {
+  const { persistSlice, rehydrateStore } = createPersistence(scope);
+  const reducer: typeof reducers = {
+    ...reducers,
+    circle: persistSlice(circleSlice),
+    device: persistSlice(deviceSlice, ['settings']),
+  };
+  const store = configureStore({
+    reducer,
+    // The development checks traverse every occurrence on each action.
+    middleware: getDefault => getDefault({ immutableCheck: false, serializableCheck: false }),
+  });
+  return { store, persistor: await rehydrateStore(store) };
+}
