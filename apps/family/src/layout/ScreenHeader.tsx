@@ -1,0 +1,47 @@
+import { AppText, commonMessages, IconButton, useMessages } from '@kinbell/ui';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFamilyNavigation } from '../navigation/routes';
+
+interface ScreenHeaderProps {
+  title: string;
+  action?: ReactNode;
+}
+
+/** A large title on a tab or root screen; a Back button and a smaller title on a pushed screen. */
+export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement {
+  const navigation = useFamilyNavigation();
+  const route = useRoute();
+  const t = useMessages(commonMessages);
+  const isPushed = useNavigationState(
+    ({ type, routes }) => type === 'stack' && routes[0]?.key !== route.key
+  );
+
+  return (
+    <View style={styles.row}>
+      {isPushed && (
+        <View style={styles.backButton}>
+          <IconButton icon={ArrowLeft} accessibilityLabel={t('back')} onPress={navigation.goBack} />
+        </View>
+      )}
+      <AppText
+        role="heading"
+        variant={isPushed ? 'title' : 'display'}
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: 8, minHeight: 56 },
+  backButton: { marginLeft: -12, marginRight: -8 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { defineMessages } from '@kinbell/domain';
+
+export const authMessages = defineMessages({
+  en: {
+    tagline: 'Set their reminders and know the day went well.',
+    signIn: 'Sign in',
+    createAccount: 'Create account',
+    name: 'Your name',
+    nameHint: 'As it should appear on the tablet.',
+    nameInvalid: 'Enter a name of up to 60 characters.',
+    email: 'Email',
+    emailInvalid: 'Enter an email address, like ana@example.com.',
+    password: 'Password',
+    passwordMissing: 'Enter your password.',
+    passwordRule: 'Use 8 to 200 characters.',
+  },
+  es: {
+    tagline: 'Programa sus recordatorios y entérate de cómo le fue el día.',
+    signIn: 'Iniciar sesión',
+    createAccount: 'Crear cuenta',
+    name: 'Tu nombre',
+    nameHint: 'Tal como debe aparecer en la tableta.',
+    nameInvalid: 'Escribe un nombre de hasta 60 caracteres.',
+    email: 'Correo electrónico',
+    emailInvalid: 'Escribe un correo, como ana@example.com.',
+    password: 'Contraseña',
+    passwordMissing: 'Escribe tu contraseña.',
+    passwordRule: 'Usa entre 8 y 200 caracteres.',
+  },
+  zh: {
+    tagline: '为长辈设好提醒，知道他们一天都安好。',
+    signIn: '登录',
+    createAccount: '创建账号',
+    name: '你的名字',
+    nameHint: '会显示在平板上。',
+    nameInvalid: '请输入名字，最多60个字。',
+    email: '邮箱',
+    emailInvalid: '请输入邮箱地址，例如 ana@example.com。',
+    password: '密码',
+    passwordMissing: '请输入密码。',
+    passwordRule: '请使用8到200个字符。',
+  },
+});

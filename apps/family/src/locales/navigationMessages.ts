@@ -1,0 +1,40 @@
+import { defineMessages } from '@kinbell/domain';
+
+export const navigationMessages = defineMessages({
+  en: {
+    today: 'Today',
+    reminders: 'Reminders',
+    todos: 'To-do',
+    photos: 'Photos',
+    more: 'More',
+    offline: "You're offline. What you see may be out of date.",
+    loadFailed: "Couldn't load this",
+    discardTitle: 'Discard your changes?',
+    discardMessage: "What you entered hasn't been saved.",
+    discard: 'Discard',
+  },
+  es: {
+    today: 'Hoy',
+    reminders: 'Avisos',
+    todos: 'Tareas',
+    photos: 'Fotos',
+    more: 'Más',
+    offline: 'Sin conexión. Puede que lo que ves no esté al día.',
+    loadFailed: 'No se pudo cargar',
+    discardTitle: '¿Descartar los cambios?',
+    discardMessage: 'Lo que escribiste no se ha guardado.',
+    discard: 'Descartar',
+  },
+  zh: {
+    today: '今天',
+    reminders: '提醒',
+    todos: '待办',
+    photos: '照片',
+    more: '更多',
+    offline: '当前没有网络，显示的内容可能不是最新的。',
+    loadFailed: '加载失败',
+    discardTitle: '要放弃修改吗？',
+    discardMessage: '你填写的内容还没有保存。',
+    discard: '放弃',
+  },
+});

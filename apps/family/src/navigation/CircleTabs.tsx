@@ -1,0 +1,60 @@
+import { FONT_FAMILIES, useMessages, useTheme } from '@kinbell/ui';
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { navigationMessages } from '../locales/navigationMessages';
+import { DashboardScreen } from '../screens/DashboardScreen';
+import { RemindersScreen } from '../screens/RemindersScreen';
+import type { TabRoutes } from './routes';
+
+const TAB_BAR_HEIGHT = 60;
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function createTabOptions(title: string, Icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color, size }) => <Icon color={color} size={size} />,
+  };
+}
+
+export function CircleTabs(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const t = useMessages(navigationMessages);
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontFamily: FONT_FAMILIES.regular,
+          fontSize: 12,
+          fontWeight: 'normal',
+          lineHeight: 16,
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Today"
+        component={DashboardScreen}
+        options={createTabOptions(t('today'), Sun)}
+      />
+      <Tab.Screen
+        name="Reminders"
+        component={RemindersScreen}
+        options={createTabOptions(t('reminders'), Bell)}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,52 @@
+import { createNavigationTheme, useTheme } from '@kinbell/ui';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { selectAccount } from '../account/accountSlice';
+import { CircleContext } from '../circles/CircleContext';
+import { selectCurrentCircle } from '../circles/circleSlice';
+import { AddTabletScreen } from '../screens/AddTabletScreen';
+import { CirclesScreen } from '../screens/CirclesScreen';
+import { ReminderEditorScreen } from '../screens/ReminderEditorScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignUpScreen } from '../screens/SignUpScreen';
+import { useFamilySelector } from '../state/hooks';
+import { CircleTabs } from './CircleTabs';
+import type { FamilyRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<FamilyRoutes>();
+
+/** The first available screen is the root. Opening another circle resets the navigation state. */
+export function FamilyNavigator(): ReactElement {
+  const theme = useTheme();
+  const account = useFamilySelector(selectAccount);
+  const currentCircle = useFamilySelector(selectCurrentCircle);
+  const circle = account ? currentCircle : undefined;
+
+  return (
+    <CircleContext value={circle}>
+      <NavigationContainer key={circle?.id} theme={createNavigationTheme(theme)}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {circle && (
+            <>
+              <Stack.Screen name="Tabs" component={CircleTabs} />
+              <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
+            </>
+          )}
+          {account ? (
+            <>
+              <Stack.Screen name="Circles" component={CirclesScreen} />
+              <Stack.Screen name="AddTablet" component={AddTabletScreen} />
+            </>
+          ) : (
+            <>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="SignUp" component={SignUpScreen} />
+            </>
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </CircleContext>
+  );
+}

@@ -1,0 +1,40 @@
+import { connectionStatusChanged, createConnection, type Credentials } from '@kinbell/client';
+
+import { type CircleService, startCircleSync } from '../circles/circleSync';
+import { createEventTags, serverCache } from '../state/serverCache';
+import type { FamilyCore, SignedInCore } from './core';
+
+export interface FamilyServices extends SignedInCore {
+  circles: CircleService;
+}
+
+/** Starts each feature of a signed-in app, then connects. */
+export async function startServices(
+  familyCore: FamilyCore,
+  accountId: string,
+  credentials: Credentials
+): Promise<FamilyServices> {
+  const { store } = familyCore;
+  const connection = createConnection(familyCore, {
+    ...familyCore.adapters,
+    credentials,
+    onStatusChange: status => store.dispatch(connectionStatusChanged(status)),
+  });
+  const core: SignedInCore = {
+    ...familyCore,
+    accountId,
+    credentials,
+    connection,
+    invalidateQueries: eventName =>
+      store.dispatch(serverCache.util.invalidateTags(createEventTags(eventName))),
+  };
+  connection.socket.onAny(core.invalidateQueries);
+  connection.addSyncTask(
+    async () => void store.dispatch(serverCache.util.invalidateTags(['Event']))
+  );
+
+  const circles = startCircleSync(core);
+
+  connection.open();
+  return { ...core, circles };
+}

@@ -1,0 +1,57 @@
+import { signUpSchema } from '@kinbell/domain';
+import { Button, useLocale, useMessages } from '@kinbell/ui';
+import type { ReactElement } from 'react';
+
+import { EmailField } from '../account/EmailField';
+import { startSession } from '../account/session';
+import { ErrorBanner } from '../forms/ErrorBanner';
+import { TextField } from '../forms/TextField';
+import { useForm } from '../forms/useForm';
+import { Screen } from '../layout/Screen';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { authMessages } from '../locales/authMessages';
+import { useCore } from '../state/hooks';
+
+export function SignUpScreen(): ReactElement {
+  const core = useCore();
+  const locale = useLocale();
+  const t = useMessages(authMessages);
+  const form = useForm({
+    schema: signUpSchema,
+    initialValues: { displayName: '', email: '', password: '', locale },
+    fieldMessages: {
+      displayName: t('nameInvalid'),
+      email: t('emailInvalid'),
+      password: t('passwordRule'),
+    },
+    onSubmit: async input => startSession(core, await core.api.auth.signUp(input)),
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('createAccount')} />}
+      footer={
+        <Button label={t('createAccount')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      }
+    >
+      <TextField
+        label={t('name')}
+        hint={t('nameHint')}
+        autoCapitalize="words"
+        autoComplete="given-name"
+        {...form.getFieldProps('displayName')}
+      />
+      <EmailField {...form.getFieldProps('email')} />
+      <TextField
+        label={t('password')}
+        hint={t('passwordRule')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="new-password"
+        onSubmitEditing={form.submitForm}
+        {...form.getFieldProps('password')}
+      />
+      <ErrorBanner errorCode={form.errorCode} />
+    </Screen>
+  );
+}
