@@ -1,0 +1,27 @@
+import type { FamilyAdapters } from '../../../apps/family/src/native/familyAdapters';
+import type { TabletAdapters } from '../../../apps/tablet/src/native/tabletAdapters';
+import { createFakeFamilyAdapters } from '../../../test/fakes/fakeFamilyAdapters';
+import { createFakeTabletAdapters } from '../../../test/fakes/fakeTabletAdapters';
+import { createBrowserPlatform } from './browserPlatform';
+import { BrowserTimePicker } from './BrowserTimePicker';
+import { createBrowserVideoCapture } from './browserVideoCapture';
+
+export function createPreviewTabletAdapters(parameters: URLSearchParams): TabletAdapters {
+  const platform = createBrowserPlatform(parameters);
+  const fakes = createFakeTabletAdapters(platform.serverUrl, platform.clock);
+  fakes.synthesizer.durationMs = 2000;
+  return {
+    ...fakes,
+    ...platform,
+    videoCapture: createBrowserVideoCapture(platform.clock, fakes.videoFiles),
+  };
+}
+
+export function createPreviewFamilyAdapters(parameters: URLSearchParams): FamilyAdapters {
+  const platform = createBrowserPlatform(parameters);
+  return {
+    ...createFakeFamilyAdapters(platform.serverUrl, platform.clock),
+    ...platform,
+    TimePicker: BrowserTimePicker,
+  };
+}

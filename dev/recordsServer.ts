@@ -1,0 +1,17 @@
+import { createServer } from 'node:http';
+
+import type { FakeServerAdapters } from './fakes/fakeServerAdapters';
+import { allowPreviewOrigin } from './previewCors';
+import { DEV_RECORDS_PORT } from './settings';
+
+/** Serves what the fakes have recorded, as lines of text for the preview. */
+export function serveRecords({ mailer }: FakeServerAdapters): void {
+  const server = createServer((_request, response) => {
+    const lines = mailer.messages.map(
+      ({ to, subject, text }) => `Email to ${to}: ${subject}\n${text}`
+    );
+    response.end(JSON.stringify(lines));
+  });
+  allowPreviewOrigin(server);
+  server.listen(DEV_RECORDS_PORT, '127.0.0.1');
+}

@@ -1,0 +1,26 @@
+import preset from 'jest-expo/android/jest-preset.js';
+
+/** Packages whose React Native entry point is an ES module. */
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'lucide-react-native',
+  'uuid',
+];
+
+export default {
+  preset: 'jest-expo/android',
+  testEnvironment: 'node',
+  roots: ['<rootDir>/test/acceptance'],
+  testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  testTimeout: 90_000,
+};

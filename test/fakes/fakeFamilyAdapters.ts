@@ -1,0 +1,12 @@
+import type { FamilyAdapters } from '../../apps/family/src/native/familyAdapters';
+import type { TimePickerProps } from '../../apps/family/src/native/timePicker';
+import type { FakeClock } from '../../dev/fakes/fakeClock';
+import { createFakePlatformAdapters } from './fakePlatform';
+import { createFakeView } from './fakeView';
+
+export function createFakeFamilyAdapters(serverUrl: string, clock: FakeClock) {
+  return {
+    ...createFakePlatformAdapters(serverUrl, clock),
+    TimePicker: createFakeView<TimePickerProps>('timePicker'),
+  } satisfies FamilyAdapters;
+}

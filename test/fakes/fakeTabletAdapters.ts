@@ -1,0 +1,25 @@
+import type { TabletAdapters } from '../../apps/tablet/src/native/tabletAdapters';
+import type { FakeClock } from '../../dev/fakes/fakeClock';
+import { FakeAlarmScheduler } from './fakeAlarmScheduler';
+import { FakeAudioOutput } from './fakeAudioOutput';
+import { FakeDeviceSetup } from './fakeDeviceSetup';
+import { createFakePlatformAdapters } from './fakePlatform';
+import { FakeSpeechRecognizer } from './fakeSpeechRecognizer';
+import { FakeSpeechSynthesizer } from './fakeSpeechSynthesizer';
+import { createFakeVideoCapture, FakeVideoFiles } from './fakeVideoCapture';
+
+/** The fakes import nothing from react-native, so Vitest, Jest and the preview can all use them. */
+export function createFakeTabletAdapters(serverUrl: string, clock: FakeClock) {
+  const videoFiles = new FakeVideoFiles();
+  return {
+    ...createFakePlatformAdapters(serverUrl, clock),
+    alarms: new FakeAlarmScheduler(clock),
+    audioOutput: new FakeAudioOutput(),
+    deviceSetup: new FakeDeviceSetup(),
+    recognizer: new FakeSpeechRecognizer(),
+    synthesizer: new FakeSpeechSynthesizer(clock),
+    videoCapture: createFakeVideoCapture(clock, videoFiles),
+    videoFiles,
+    keepScreenAwake() {},
+  } satisfies TabletAdapters;
+}
