@@ -1,1 +1,6 @@
+export * from './classifyIntent';
+export * from './classifyMediaCommand';
 export * from './classifyReply';
+export * from './containsDosingAdvice';
+export * from './extractTodoText';
+export * from './classifyAnswer';
