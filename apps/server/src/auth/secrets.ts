@@ -1,11 +1,22 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
+import { INVITATION_CODE_LENGTH } from '@kinbell/domain';
+
+/** Omits 0, 1, I, L and O, which readers confuse. */
+const INVITATION_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
 export function generateSixDigitCode(): string {
   return String(randomInt(1_000_000)).padStart(6, '0');
+}
+
+export function generateInvitationCode(): string {
+  return Array.from({ length: INVITATION_CODE_LENGTH }, () =>
+    INVITATION_CODE_ALPHABET.charAt(randomInt(INVITATION_CODE_ALPHABET.length))
+  ).join('');
 }
 
 export function hashToken(token: string): string {

@@ -10,6 +10,7 @@ import { parseInput } from '../http/parseInput';
 import { applyMembershipRooms } from '../realtime/membershipRooms';
 import { getCircleDetails, listCircleDetails } from './circleQueries';
 import { circles, memberships } from './circleTables';
+import { createMembershipRouter } from './membershipRoutes';
 
 export function createCircleRouter(context: ServerContext): Router {
   const { db, io, clock } = context;
@@ -47,6 +48,8 @@ export function createCircleRouter(context: ServerContext): Router {
     const { circleId } = await authorizeCircleRequest(context, request, 'participant');
     response.json(await getCircleDetails(db, circleId));
   });
+
+  router.use(createMembershipRouter(context));
 
   return router;
 }

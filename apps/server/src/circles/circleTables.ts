@@ -33,3 +33,16 @@ export const memberships = pgTable(
   },
   table => [primaryKey({ columns: [table.circleId, table.accountId] }), index().on(table.accountId)]
 );
+
+/** One row per unused invitation. Accepting it deletes the row. */
+export const invitations = pgTable(
+  'invitations',
+  {
+    codeHash: text().primaryKey(),
+    circleId: uuid()
+      .notNull()
+      .references(() => circles.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+  },
+  table => [index().on(table.circleId)]
+);

@@ -1,6 +1,6 @@
 import type { Membership } from '@kinbell/domain';
 
-import { getRoomName } from './rooms';
+import { CIRCLE_ROOM_KINDS, getRoomName } from './rooms';
 import type { SocketServer } from './socketServer';
 
 /** Applies a new or changed `membership` to the account's open sockets. */
@@ -10,4 +10,11 @@ export function applyMembershipRooms(io: SocketServer, membership: Membership): 
   sockets.socketsJoin(getRoomName('participant', membership.circleId));
   if (membership.seesConfirmations) sockets.socketsJoin(confirmationsRoom);
   else sockets.socketsLeave(confirmationsRoom);
+}
+
+/** Removes the account's open sockets from the circle's rooms and makes them refetch. */
+export function leaveMembershipRooms(io: SocketServer, { accountId, circleId }: Membership): void {
+  const sockets = io.in(getRoomName('account', accountId));
+  sockets.socketsLeave(CIRCLE_ROOM_KINDS.map(kind => getRoomName(kind, circleId)));
+  sockets.emit('sync:required');
 }

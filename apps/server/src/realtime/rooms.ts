@@ -1,7 +1,7 @@
 import { hasCircleAccess } from '../auth/authorization';
 import type { Principal } from '../auth/principal';
 
-const CIRCLE_ROOM_KINDS = ['participant', 'confirmations'] as const;
+export const CIRCLE_ROOM_KINDS = ['participant', 'confirmations'] as const;
 
 /** `participant` and `confirmations` rooms take a circle id and follow that access level. */
 type RoomKind = (typeof CIRCLE_ROOM_KINDS)[number] | 'account' | 'session' | 'device';

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 import { personNameSchema } from '../accounts/account';
-import { sixDigitCodeSchema } from '../api/fields';
+import { normalizeCode, sixDigitCodeSchema } from '../api/fields';
 import type { Device } from '../devices/device';
+
+export const INVITATION_CODE_LENGTH = 8;
+export const INVITATION_LIFETIME_DAYS = 7;
 
 export interface Circle {
   id: string;
@@ -31,11 +34,31 @@ export interface CircleDetails extends Circle {
   members: Member[];
 }
 
+export interface Invitation {
+  code: string;
+  expiresAt: string;
+}
+
 export const circleCreationSchema = z.object({
   pairingCode: sixDigitCodeSchema,
   seniorName: personNameSchema,
 });
 export type CircleCreationInput = z.input<typeof circleCreationSchema>;
+
+export const deviceReplacementSchema = circleCreationSchema.pick({ pairingCode: true });
+export type DeviceReplacementInput = z.input<typeof deviceReplacementSchema>;
+
+export const membershipCreationSchema = z.object({
+  code: z
+    .string()
+    .overwrite(normalizeCode)
+    .length(INVITATION_CODE_LENGTH)
+    .regex(/^[A-Z\d]*$/, 'must contain only letters and digits'),
+});
+export type MembershipCreationInput = z.input<typeof membershipCreationSchema>;
+
+export const membershipUpdateSchema = z.object({ seesConfirmations: z.boolean() });
+export type MembershipUpdate = z.infer<typeof membershipUpdateSchema>;
 
 export interface CircleEvents {
   'circle:changed': (circle: CircleDetails) => void;
