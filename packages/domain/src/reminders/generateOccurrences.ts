@@ -1,9 +1,11 @@
-import { v5 as createUuidV5 } from 'uuid';
+import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
 
 import { toInstant } from '../time/clock';
 import { listLocalDays, resolveTimeOnDay } from '../time/localDays';
 import { compareOccurrences, type Occurrence } from './occurrence';
 import type { Reminder } from './reminder';
+
+const ID_NAMESPACE = parseUuid(createUuidV5.URL);
 
 /** The half-open interval [fromMs, toMs), with the time zone that local times resolve in. */
 export interface RecurrenceWindow {
@@ -29,7 +31,7 @@ export interface RecurrenceInstance<Rule> {
 }
 
 export function getOccurrenceId(timeId: string, localDate: string): string {
-  return createUuidV5(`${timeId}/${localDate}`, createUuidV5.URL);
+  return createUuidV5(`${timeId}/${localDate}`, ID_NAMESPACE);
 }
 
 export function expandRecurrence<Rule extends RecurrenceRule>(

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 
@@ -34,9 +34,16 @@ export function getWeekday(localDate: string): number {
  * forward by the gap; a repeated time resolves to its first instant.
  */
 export function resolveLocalTime(localDate: string, localTime: string, timezone: string): number {
-  const dateTime = DateTime.fromISO(`${localDate}T${localTime}`, { zone: timezone });
-  // luxon alone resolves a repeated time by the offset in force while the process runs.
-  return Math.min(...dateTime.getPossibleOffsets().map(candidate => candidate.toMillis()));
+  // DateTime.fromISO resolves a repeated time by the offset in force while the process runs.
+  const zone = IANAZone.create(timezone);
+  const wallClockMs = Date.parse(`${localDate}T${localTime}:00Z`);
+  const previousOffset = zone.offset(wallClockMs - DAY_MS);
+  const firstCandidateMs = wallClockMs - previousOffset * MINUTE_MS;
+  const offset = zone.offset(firstCandidateMs);
+  if (offset === previousOffset) return firstCandidateMs;
+  const secondCandidateMs = wallClockMs - offset * MINUTE_MS;
+  const isSkipped = zone.offset(secondCandidateMs) !== offset;
+  return isSkipped ? firstCandidateMs : secondCandidateMs;
 }
 
 export function getLocalDay(localDate: string, timezone: string): LocalDay {
