@@ -5,12 +5,14 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigationMessages } from '../locales/navigationMessages';
 import { DashboardScreen } from '../screens/DashboardScreen';
+import { MoreScreen } from '../screens/MoreScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
 import type { TabRoutes } from './routes';
 
@@ -54,6 +56,11 @@ export function CircleTabs(): ReactElement {
         name="Reminders"
         component={RemindersScreen}
         options={createTabOptions(t('reminders'), Bell)}
+      />
+      <Tab.Screen
+        name="More"
+        component={MoreScreen}
+        options={createTabOptions(t('more'), Ellipsis)}
       />
     </Tab.Navigator>
   );

@@ -8,6 +8,7 @@ import type {
 export type TabRoutes = {
   Today: undefined;
   Reminders: undefined;
+  More: undefined;
 };
 
 export type FamilyRoutes = {

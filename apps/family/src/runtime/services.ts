@@ -36,5 +36,8 @@ export async function startServices(
   const circles = startCircleSync(core);
 
   connection.open();
-  return { ...core, circles };
+  return {
+    ...core,
+    circles,
+  };
 }

@@ -17,7 +17,10 @@ export type FamilyStore = Store<FamilyState>;
 
 export async function openStore(scope: RuntimeScope, api: Api): Promise<FamilyStore> {
   const { persistSlice, rehydrateStore } = createPersistence(scope);
-  const reducer: typeof reducers = { ...reducers, circles: persistSlice(circleSlice) };
+  const reducer: typeof reducers = {
+    ...reducers,
+    circles: persistSlice(circleSlice),
+  };
   const store = configureStore({
     reducer,
     middleware: getDefault =>

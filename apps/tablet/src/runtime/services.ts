@@ -35,5 +35,10 @@ export async function startServices(
   startHeartbeat(core);
 
   connection.open();
-  return { ...core, reminders, alerts, setup };
+  return {
+    ...core,
+    reminders,
+    alerts,
+    setup,
+  };
 }

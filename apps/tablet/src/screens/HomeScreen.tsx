@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Face } from '../face/Face';
 import { HomeHeader } from '../home/HomeHeader';
+import { HomeTiles } from '../home/HomeTiles';
 import { Screen } from '../layout/Screen';
 import { useLayout } from '../layout/useLayout';
 import { useBackButtonBlock } from '../navigation/useBackButtonBlock';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
         </View>
         <NextReminderCard style={styles.card} />
       </View>
+      <HomeTiles />
     </Screen>
   );
 }
