@@ -1,4 +1,4 @@
-import type { Outbox } from '@kinbell/client';
+import type { Outbox, RunTask } from '@kinbell/client';
 import { DAY_MS, type Occurrence, toInstant } from '@kinbell/domain';
 
 import type { PairedCore } from '../runtime/core';
@@ -11,6 +11,7 @@ export interface ReminderService {
   scheduler: Scheduler;
   reportOutbox: Outbox<Occurrence>;
   videoOutbox: Outbox<VideoUpload>;
+  syncSchedule: RunTask;
   /** Recomputes the schedule and replaces the alarm that fired. */
   handleAlarm(): Promise<void>;
 }
@@ -40,5 +41,5 @@ export async function startReminders(core: PairedCore): Promise<ReminderService>
   // Timers stop while the app is in the background.
   onStop(adapters.foreground.subscribe(scheduler.refreshSchedule));
 
-  return { scheduler, reportOutbox, videoOutbox, handleAlarm };
+  return { scheduler, reportOutbox, videoOutbox, syncSchedule, handleAlarm };
 }
