@@ -16,4 +16,5 @@ export * from './reminders/reminder';
 export * from './time/clock';
 export * from './time/durations';
 export * from './time/localDays';
+export * from './todos/todo';
 export * from './transcripts';

@@ -12,6 +12,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 
 export const UNIQUE_VIOLATION = '23505';
 export const FOREIGN_KEY_VIOLATION = '23503';
+export const CHECK_VIOLATION = '23514';
 
 /** The connection pool or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;

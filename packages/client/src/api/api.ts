@@ -5,6 +5,7 @@ import type { HttpClient } from './httpClient';
 import { createMediaApi, type MediaApi } from './mediaApi';
 import { createOccurrenceApi, type OccurrenceApi } from './occurrenceApi';
 import { createReminderApi, type ReminderApi } from './reminderApi';
+import { createTodoApi, type TodoApi } from './todoApi';
 
 export interface Api {
   auth: AuthApi;
@@ -13,6 +14,7 @@ export interface Api {
   media: MediaApi;
   occurrences: OccurrenceApi;
   reminders: ReminderApi;
+  todos: TodoApi;
 }
 
 export function createApi(http: HttpClient): Api {
@@ -23,5 +25,6 @@ export function createApi(http: HttpClient): Api {
     media: createMediaApi(http),
     occurrences: createOccurrenceApi(http),
     reminders: createReminderApi(http),
+    todos: createTodoApi(http),
   };
 }

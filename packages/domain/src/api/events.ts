@@ -2,6 +2,7 @@ import type { CircleEvents } from '../circles/circle';
 import type { DeviceEvents } from '../devices/device';
 import type { OccurrenceEvents } from '../reminders/occurrence';
 import type { ReminderEvents } from '../reminders/reminder';
+import type { TodoEvents } from '../todos/todo';
 
 interface SyncEvents {
   /** The server may have lost events, so the client must refetch. */
@@ -13,7 +14,8 @@ export type ServerEvents = SyncEvents &
   CircleEvents &
   DeviceEvents &
   OccurrenceEvents &
-  ReminderEvents;
+  ReminderEvents &
+  TodoEvents;
 
 /** Socket.IO events from clients to the server. */
 export type ClientEvents = Record<never, never>;
