@@ -1,0 +1,17 @@
+import { createPlatformAdapters } from '@kinbell/native/adapters/platform';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { FamilyApp } from './src/FamilyApp';
+import { TimePicker } from './src/native/adapters/TimePicker';
+import type { FamilyAdapters } from './src/native/familyAdapters';
+import { startFamilyHost } from './src/runtime/familyHost';
+
+const platform = createPlatformAdapters();
+const adapters: FamilyAdapters = {
+  ...platform,
+  TimePicker,
+};
+
+const host = startFamilyHost(adapters);
+registerRootComponent(() => createElement(FamilyApp, { adapters, host }));
