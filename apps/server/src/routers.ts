@@ -8,6 +8,7 @@ import { createHealthRouter } from './http/healthRoutes';
 import { createMediaRouter } from './media/mediaRoutes';
 import { createOccurrenceRouter } from './occurrences/occurrenceRoutes';
 import { createReminderRouter } from './reminders/reminderRoutes';
+import { createTodoRouter } from './todos/todoRoutes';
 
 /** Each router declares full paths and is mounted at the root. */
 export function createRouters(context: ServerContext): Router[] {
@@ -18,6 +19,7 @@ export function createRouters(context: ServerContext): Router[] {
     createCircleRouter(context),
     createReminderRouter(context),
     createOccurrenceRouter(context),
+    createTodoRouter(context),
     createMediaRouter(context),
   ];
 }
