@@ -5,12 +5,15 @@ import { allowPreviewOrigin } from './previewCors';
 import { DEV_RECORDS_PORT } from './settings';
 
 /** Serves what the fakes have recorded, as lines of text for the preview. */
-export function serveRecords({ mailer }: FakeServerAdapters): void {
+export function serveRecords({ mailer, pushSender }: FakeServerAdapters): void {
   const server = createServer((_request, response) => {
-    const lines = mailer.messages.map(
+    const pushLines = pushSender.messages.map(
+      ({ deviceOrAccountId, title, body }) => `Push to ${deviceOrAccountId}: ${title}\n${body}`
+    );
+    const emailLines = mailer.messages.map(
       ({ to, subject, text }) => `Email to ${to}: ${subject}\n${text}`
     );
-    response.end(JSON.stringify(lines));
+    response.end(JSON.stringify([...pushLines, ...emailLines]));
   });
   allowPreviewOrigin(server);
   server.listen(DEV_RECORDS_PORT, '127.0.0.1');

@@ -11,6 +11,7 @@ import type { ServerAdapters, ServerContext } from './context';
 import { openDatabase } from './db/database';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { createRequestLogger } from './http/requestLogger';
+import { createBackgroundTasks } from './jobs/backgroundTasks';
 import { createMediaDirectory } from './media/mediaFiles';
 import { acceptSocketConnections, createSocketServer } from './realtime/socketServer';
 import { createRouters } from './routers';
@@ -39,7 +40,9 @@ export async function createApp(config: ServerConfig, adapters: ServerAdapters):
   const expressApp = express();
   const httpServer = createServer(expressApp);
   const io = createSocketServer(httpServer);
-  const context: ServerContext = { ...adapters, config, db, pool, io };
+  const pushSender = adapters.createPushSender({ ...adapters, db, io });
+  const backgroundTasks = createBackgroundTasks(adapters.logger);
+  const context: ServerContext = { ...adapters, config, db, pool, io, pushSender, backgroundTasks };
 
   expressApp.set('trust proxy', config.TRUST_PROXY);
   expressApp.use(createRequestLogger(context.logger));
@@ -63,6 +66,7 @@ export async function createApp(config: ServerConfig, adapters: ServerAdapters):
     },
     async close() {
       await io.close();
+      await backgroundTasks.waitForTasks();
       await pool.end();
     },
   };

@@ -2,16 +2,23 @@ import type { Clock } from '@kinbell/domain';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import type { LanguageModel } from './assistant/languageModel';
 import type { ServerConfig } from './config';
 import type { Database } from './db/database';
+import type { BackgroundTasks } from './jobs/backgroundTasks';
 import type { Mailer } from './mail/mailer';
+import type { PushSender, PushSenderDependencies } from './notifications/pushSender';
 import type { SocketServer } from './realtime/socketServer';
+import type { WeatherProvider } from './weather/weatherProvider';
 
 /** The dependencies that an entry point passes to `createApp`. */
 export interface ServerAdapters {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  languageModel: LanguageModel | null;
+  weatherProvider: WeatherProvider | null;
+  createPushSender(dependencies: PushSenderDependencies): PushSender;
 }
 
 export interface ServerContext extends ServerAdapters {
@@ -19,4 +26,6 @@ export interface ServerContext extends ServerAdapters {
   db: Database;
   pool: Pool;
   io: SocketServer;
+  pushSender: PushSender;
+  backgroundTasks: BackgroundTasks;
 }
