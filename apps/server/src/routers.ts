@@ -6,6 +6,7 @@ import type { ServerContext } from './context';
 import { createDeviceRouter } from './devices/deviceRoutes';
 import { createHealthRouter } from './http/healthRoutes';
 import { createMediaRouter } from './media/mediaRoutes';
+import { createCallRequestRouter } from './notifications/callRequestRoutes';
 import { createOccurrenceRouter } from './occurrences/occurrenceRoutes';
 import { createReminderRouter } from './reminders/reminderRoutes';
 import { createTodoRouter } from './todos/todoRoutes';
@@ -20,6 +21,7 @@ export function createRouters(context: ServerContext): Router[] {
     createReminderRouter(context),
     createOccurrenceRouter(context),
     createTodoRouter(context),
+    createCallRequestRouter(context),
     createMediaRouter(context),
   ];
 }

@@ -7,6 +7,7 @@ export * from './devices/device';
 export * from './i18n/format';
 export * from './i18n/locale';
 export * from './i18n/messages';
+export * from './notifications/notification';
 export * from './platform/platform';
 export * from './reminders/generateOccurrences';
 export * from './reminders/occurrence';

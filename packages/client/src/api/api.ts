@@ -1,4 +1,5 @@
 import { type AuthApi, createAuthApi } from './authApi';
+import { type CallRequestApi, createCallRequestApi } from './callRequestApi';
 import { type CircleApi, createCircleApi } from './circleApi';
 import { createDeviceApi, type DeviceApi } from './deviceApi';
 import type { HttpClient } from './httpClient';
@@ -9,6 +10,7 @@ import { createTodoApi, type TodoApi } from './todoApi';
 
 export interface Api {
   auth: AuthApi;
+  callRequests: CallRequestApi;
   circles: CircleApi;
   devices: DeviceApi;
   media: MediaApi;
@@ -20,6 +22,7 @@ export interface Api {
 export function createApi(http: HttpClient): Api {
   return {
     auth: createAuthApi(http),
+    callRequests: createCallRequestApi(http),
     circles: createCircleApi(http),
     devices: createDeviceApi(http),
     media: createMediaApi(http),

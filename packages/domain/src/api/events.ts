@@ -1,5 +1,6 @@
 import type { CircleEvents } from '../circles/circle';
 import type { DeviceEvents } from '../devices/device';
+import type { NotificationEvents } from '../notifications/notification';
 import type { OccurrenceEvents } from '../reminders/occurrence';
 import type { ReminderEvents } from '../reminders/reminder';
 import type { TodoEvents } from '../todos/todo';
@@ -13,6 +14,7 @@ interface SyncEvents {
 export type ServerEvents = SyncEvents &
   CircleEvents &
   DeviceEvents &
+  NotificationEvents &
   OccurrenceEvents &
   ReminderEvents &
   TodoEvents;
