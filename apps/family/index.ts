@@ -1,3 +1,5 @@
+import { callMedia } from '@kinbell/native/adapters/callMedia';
+import { CallVideo } from '@kinbell/native/adapters/callVideo';
 import { createPlatformAdapters } from '@kinbell/native/adapters/platform';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
@@ -10,6 +12,8 @@ import { startFamilyHost } from './src/runtime/familyHost';
 const platform = createPlatformAdapters();
 const adapters: FamilyAdapters = {
   ...platform,
+  callMedia,
+  CallVideo,
   TimePicker,
 };
 

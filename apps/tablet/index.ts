@@ -1,3 +1,5 @@
+import { callMedia } from '@kinbell/native/adapters/callMedia';
+import { CallVideo } from '@kinbell/native/adapters/callVideo';
 import { createPlatformAdapters } from '@kinbell/native/adapters/platform';
 import { activateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { registerRootComponent } from 'expo';
@@ -19,6 +21,8 @@ const adapters: TabletAdapters = {
   ...platform,
   alarms: alarmScheduler,
   audioOutput: createAudioOutput(platform),
+  callMedia,
+  CallVideo,
   deviceSetup: createDeviceSetup(platform),
   recognizer: createSpeechRecognizer(platform),
   synthesizer: createSpeechSynthesizer(platform),

@@ -1,12 +1,17 @@
+import type { CallVideoProps } from '@kinbell/native';
+
 import type { FamilyAdapters } from '../../apps/family/src/native/familyAdapters';
 import type { TimePickerProps } from '../../apps/family/src/native/timePicker';
 import type { FakeClock } from '../../dev/fakes/fakeClock';
+import { FakeCallMedia } from './fakeCallMedia';
 import { createFakePlatformAdapters } from './fakePlatform';
 import { createFakeView } from './fakeView';
 
 export function createFakeFamilyAdapters(serverUrl: string, clock: FakeClock) {
   return {
     ...createFakePlatformAdapters(serverUrl, clock),
+    callMedia: new FakeCallMedia(),
+    CallVideo: createFakeView<CallVideoProps>('callVideo'),
     TimePicker: createFakeView<TimePickerProps>('timePicker'),
   } satisfies FamilyAdapters;
 }

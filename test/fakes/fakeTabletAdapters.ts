@@ -1,12 +1,16 @@
+import type { CallVideoProps } from '@kinbell/native';
+
 import type { TabletAdapters } from '../../apps/tablet/src/native/tabletAdapters';
 import type { FakeClock } from '../../dev/fakes/fakeClock';
 import { FakeAlarmScheduler } from './fakeAlarmScheduler';
 import { FakeAudioOutput } from './fakeAudioOutput';
+import { FakeCallMedia } from './fakeCallMedia';
 import { FakeDeviceSetup } from './fakeDeviceSetup';
 import { createFakePlatformAdapters } from './fakePlatform';
 import { FakeSpeechRecognizer } from './fakeSpeechRecognizer';
 import { FakeSpeechSynthesizer } from './fakeSpeechSynthesizer';
 import { createFakeVideoCapture, FakeVideoFiles } from './fakeVideoCapture';
+import { createFakeView } from './fakeView';
 
 /** The fakes import nothing from react-native, so Vitest, Jest and the preview can all use them. */
 export function createFakeTabletAdapters(serverUrl: string, clock: FakeClock) {
@@ -15,6 +19,8 @@ export function createFakeTabletAdapters(serverUrl: string, clock: FakeClock) {
     ...createFakePlatformAdapters(serverUrl, clock),
     alarms: new FakeAlarmScheduler(clock),
     audioOutput: new FakeAudioOutput(),
+    callMedia: new FakeCallMedia(),
+    CallVideo: createFakeView<CallVideoProps>('callVideo'),
     deviceSetup: new FakeDeviceSetup(),
     recognizer: new FakeSpeechRecognizer(),
     synthesizer: new FakeSpeechSynthesizer(clock),

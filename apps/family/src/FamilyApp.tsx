@@ -14,6 +14,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { selectAccount } from './account/accountSlice';
+import { CallModal } from './calls/CallModal';
 import type { FamilyAdapters } from './native/familyAdapters';
 import { FamilyNavigator } from './navigation/FamilyNavigator';
 import type { FamilyHost, FamilyRuntime } from './runtime/familyHost';
@@ -55,6 +56,7 @@ function RunningApp({ runtime }: { runtime: FamilyRuntime }): ReactElement {
     <RuntimeContext value={runtime}>
       <LocaleContext value={account?.locale ?? systemLocale}>
         <FamilyNavigator />
+        {runtime.services && <CallModal />}
       </LocaleContext>
     </RuntimeContext>
   );

@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 
 import { createAuthRouter } from './auth/authRoutes';
+import { createCallRouter } from './calls/callRoutes';
 import { createCircleRouter } from './circles/circleRoutes';
 import type { ServerContext } from './context';
 import { createDeviceRouter } from './devices/deviceRoutes';
@@ -22,6 +23,7 @@ export function createRouters(context: ServerContext): Router[] {
     createOccurrenceRouter(context),
     createTodoRouter(context),
     createCallRequestRouter(context),
+    createCallRouter(context),
     createMediaRouter(context),
   ];
 }

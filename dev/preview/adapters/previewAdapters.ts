@@ -2,6 +2,7 @@ import type { FamilyAdapters } from '../../../apps/family/src/native/familyAdapt
 import type { TabletAdapters } from '../../../apps/tablet/src/native/tabletAdapters';
 import { createFakeFamilyAdapters } from '../../../test/fakes/fakeFamilyAdapters';
 import { createFakeTabletAdapters } from '../../../test/fakes/fakeTabletAdapters';
+import { browserCallMedia, BrowserCallVideo } from './browserCallMedia';
 import { createBrowserPlatform } from './browserPlatform';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserVideoCapture } from './browserVideoCapture';
@@ -13,6 +14,8 @@ export function createPreviewTabletAdapters(parameters: URLSearchParams): Tablet
   return {
     ...fakes,
     ...platform,
+    callMedia: browserCallMedia,
+    CallVideo: BrowserCallVideo,
     videoCapture: createBrowserVideoCapture(platform.clock, fakes.videoFiles),
   };
 }
@@ -22,6 +25,8 @@ export function createPreviewFamilyAdapters(parameters: URLSearchParams): Family
   return {
     ...createFakeFamilyAdapters(platform.serverUrl, platform.clock),
     ...platform,
+    callMedia: browserCallMedia,
+    CallVideo: BrowserCallVideo,
     TimePicker: BrowserTimePicker,
   };
 }

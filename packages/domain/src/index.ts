@@ -2,6 +2,8 @@ export * from './accounts/account';
 export * from './api/errors';
 export * from './api/events';
 export * from './api/fields';
+export * from './calls/call';
+export type * from './calls/callMedia';
 export * from './circles/circle';
 export * from './devices/device';
 export * from './i18n/format';

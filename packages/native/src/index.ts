@@ -1,1 +1,2 @@
+export type * from './callVideo';
 export type * from './platformAdapters';

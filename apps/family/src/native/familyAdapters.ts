@@ -1,8 +1,11 @@
-import type { PlatformAdapters } from '@kinbell/native';
+import type { CallMedia } from '@kinbell/domain';
+import type { CallVideo, PlatformAdapters } from '@kinbell/native';
 
 import type { TimePicker } from './timePicker';
 
 /** The dependencies that the family app receives from its entry point. */
 export interface FamilyAdapters extends PlatformAdapters {
+  callMedia: CallMedia;
+  CallVideo: CallVideo;
   TimePicker: TimePicker;
 }

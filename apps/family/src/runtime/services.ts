@@ -1,10 +1,17 @@
-import { connectionStatusChanged, createConnection, type Credentials } from '@kinbell/client';
+import {
+  type CallService,
+  connectionStatusChanged,
+  createConnection,
+  type Credentials,
+  startCallService,
+} from '@kinbell/client';
 
 import { type CircleService, startCircleSync } from '../circles/circleSync';
 import { createEventTags, serverCache } from '../state/serverCache';
 import type { FamilyCore, SignedInCore } from './core';
 
 export interface FamilyServices extends SignedInCore {
+  calls: CallService;
   circles: CircleService;
 }
 
@@ -33,11 +40,13 @@ export async function startServices(
     async () => void store.dispatch(serverCache.util.invalidateTags(['Event']))
   );
 
+  const calls = startCallService(core);
   const circles = startCircleSync(core);
 
   connection.open();
   return {
     ...core,
+    calls,
     circles,
   };
 }

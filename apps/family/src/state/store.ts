@@ -1,4 +1,10 @@
-import { type Api, connectionSlice, createPersistence, type RuntimeScope } from '@kinbell/client';
+import {
+  type Api,
+  callSlice,
+  connectionSlice,
+  createPersistence,
+  type RuntimeScope,
+} from '@kinbell/client';
 import { configureStore, type StateFromReducersMapObject, type Store } from '@reduxjs/toolkit';
 
 import { accountSlice } from '../account/accountSlice';
@@ -7,6 +13,7 @@ import { serverCache } from './serverCache';
 
 const reducers = {
   account: accountSlice.reducer,
+  call: callSlice.reducer,
   circles: circleSlice.reducer,
   connection: connectionSlice.reducer,
   serverCache: serverCache.reducer,

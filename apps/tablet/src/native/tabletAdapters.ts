@@ -1,4 +1,5 @@
-import type { PlatformAdapters } from '@kinbell/native';
+import type { CallMedia } from '@kinbell/domain';
+import type { CallVideo, PlatformAdapters } from '@kinbell/native';
 
 import type { AlarmScheduler } from './alarmScheduler';
 import type { AudioOutput } from './audioOutput';
@@ -11,6 +12,8 @@ import type { VideoCapture, VideoFiles } from './videoCapture';
 export interface TabletAdapters extends PlatformAdapters {
   alarms: AlarmScheduler;
   audioOutput: AudioOutput;
+  callMedia: CallMedia;
+  CallVideo: CallVideo;
   deviceSetup: DeviceSetup;
   recognizer: SpeechRecognizer;
   synthesizer: SpeechSynthesizer;

@@ -1,7 +1,8 @@
-import { connectionStatusChanged, createConnection } from '@kinbell/client';
+import { type CallService, connectionStatusChanged, createConnection } from '@kinbell/client';
 
 import { type AlertActions, createAlertActions } from '../alerts/alertActions';
 import { startAlertController } from '../alerts/alertController';
+import { startCallController } from '../calls/callController';
 import { startCircleSync } from '../circle/circleSync';
 import { startHeartbeat } from '../device/heartbeat';
 import type { Pairing } from '../pairing/pairing';
@@ -12,6 +13,7 @@ import type { PairedCore, TabletCore } from './core';
 export interface TabletServices extends PairedCore {
   reminders: ReminderService;
   alerts: AlertActions;
+  calls: CallService;
   setup: SetupService;
 }
 
@@ -31,6 +33,7 @@ export async function startServices(
   const reminders = await startReminders(core);
   const alerts = createAlertActions(core, reminders);
   startAlertController(core, alerts);
+  const calls = startCallController(core);
   const setup = startSetupChecks(core);
   startHeartbeat(core);
 
@@ -39,6 +42,7 @@ export async function startServices(
     ...core,
     reminders,
     alerts,
+    calls,
     setup,
   };
 }

@@ -1,4 +1,5 @@
 import {
+  callSlice,
   connectionSlice,
   createPersistence,
   type Persistor,
@@ -16,6 +17,7 @@ import { voiceSlice } from '../voice/voiceSlice';
 const reducers = {
   activity: activitySlice.reducer,
   alert: alertSlice.reducer,
+  call: callSlice.reducer,
   circle: circleSlice.reducer,
   connection: connectionSlice.reducer,
   device: deviceSlice.reducer,

@@ -1,5 +1,6 @@
 import { type AuthApi, createAuthApi } from './authApi';
 import { type CallRequestApi, createCallRequestApi } from './callRequestApi';
+import { type CallApi, createCallApi } from './callApi';
 import { type CircleApi, createCircleApi } from './circleApi';
 import { createDeviceApi, type DeviceApi } from './deviceApi';
 import type { HttpClient } from './httpClient';
@@ -11,6 +12,7 @@ import { createTodoApi, type TodoApi } from './todoApi';
 export interface Api {
   auth: AuthApi;
   callRequests: CallRequestApi;
+  calls: CallApi;
   circles: CircleApi;
   devices: DeviceApi;
   media: MediaApi;
@@ -23,6 +25,7 @@ export function createApi(http: HttpClient): Api {
   return {
     auth: createAuthApi(http),
     callRequests: createCallRequestApi(http),
+    calls: createCallApi(http),
     circles: createCircleApi(http),
     devices: createDeviceApi(http),
     media: createMediaApi(http),

@@ -1,3 +1,4 @@
+import type { CallClientEvents, CallEvents } from '../calls/call';
 import type { CircleEvents } from '../circles/circle';
 import type { DeviceEvents } from '../devices/device';
 import type { NotificationEvents } from '../notifications/notification';
@@ -12,6 +13,7 @@ interface SyncEvents {
 
 /** Socket.IO events from the server to clients. */
 export type ServerEvents = SyncEvents &
+  CallEvents &
   CircleEvents &
   DeviceEvents &
   NotificationEvents &
@@ -20,4 +22,4 @@ export type ServerEvents = SyncEvents &
   TodoEvents;
 
 /** Socket.IO events from clients to the server. */
-export type ClientEvents = Record<never, never>;
+export type ClientEvents = CallClientEvents;
