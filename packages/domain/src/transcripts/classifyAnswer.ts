@@ -1,10 +1,18 @@
 import type { Locale } from '../i18n/locale';
-import { classifyReply } from './classifyReply';
+import { LANGUAGES } from './languages';
+import { consistsOfPhrases, type Phrases } from './phraseMatcher';
+import { hasQuestionMark, tokenizeTranscript } from './tokenizeTranscript';
 
 export type Answer = 'yes' | 'no' | 'unknown';
 
+/** Classifies the answer to an offer such as "Shall I add it?". A mixed answer is `unknown`. */
 export function classifyAnswer(transcript: string, locale: Locale): Answer {
-  const reply = classifyReply(transcript, locale);
-  if (reply === 'unknown') return 'unknown';
-  return reply === 'confirm' ? 'yes' : 'no';
+  const { answers, replies } = LANGUAGES[locale];
+  const tokens = tokenizeTranscript(transcript, locale);
+  const consistsOfAny = (tables: Phrases[]): boolean =>
+    tables.some(phrases => consistsOfPhrases(tokens, phrases, [...tables, replies.filler]));
+
+  if (consistsOfAny([answers.refusal, replies.decline])) return 'no';
+  if (hasQuestionMark(transcript)) return 'unknown';
+  return consistsOfAny([answers.acceptance, replies.affirmation]) ? 'yes' : 'unknown';
 }

@@ -1,22 +1,15 @@
 import type { Locale } from '../i18n/locale';
+import { LANGUAGES } from './languages';
+import { consistsOfPhrases } from './phraseMatcher';
+import { MEDIA_COMMANDS, type MediaCommand } from './phraseTables';
+import { tokenizeTranscript } from './tokenizeTranscript';
 
-export type MediaCommand = 'play' | 'pause' | 'next' | 'louder' | 'quieter';
-
-const PHRASES: Record<Locale, Record<MediaCommand, string>> = {
-  en: { play: 'play', pause: 'pause', next: 'next', louder: 'louder', quieter: 'quieter' },
-  es: {
-    play: 'reproducir',
-    pause: 'pausa',
-    next: 'siguiente',
-    louder: 'más alto',
-    quieter: 'más bajo',
-  },
-  zh: { play: '播放', pause: '暂停', next: '下一', louder: '大声', quieter: '小声' },
-};
-
+/** The whole transcript must be the command, because the microphone also hears the media. */
 export function classifyMediaCommand(transcript: string, locale: Locale): MediaCommand | null {
-  const commands = Object.keys(PHRASES[locale]) as MediaCommand[];
+  const { media, replies } = LANGUAGES[locale];
+  const tokens = tokenizeTranscript(transcript, locale);
   return (
-    commands.find(command => transcript.toLowerCase().startsWith(PHRASES[locale][command])) ?? null
+    MEDIA_COMMANDS.find(command => consistsOfPhrases(tokens, media[command], [replies.filler])) ??
+    null
   );
 }

@@ -1,47 +1,32 @@
 import type { Locale } from '../i18n/locale';
+import { LANGUAGES } from './languages';
+import { consistsOfPhrases } from './phraseMatcher';
+import { hasQuestionMark, tokenizeTranscript } from './tokenizeTranscript';
 
 export type Reply = 'confirm' | 'snooze' | 'decline' | 'unknown';
 
-type PhraseKind = 'completion' | 'affirmation' | 'snooze' | 'decline';
-
-const PHRASES: Record<Locale, Record<PhraseKind, string[]>> = {
-  en: {
-    completion: ['done', 'i took it'],
-    affirmation: ['yes'],
-    snooze: ['later'],
-    decline: ['no'],
-  },
-  es: {
-    completion: ['listo', 'hecho'],
-    affirmation: ['sí'],
-    snooze: ['luego', 'más tarde'],
-    decline: ['no'],
-  },
-  zh: {
-    completion: ['做好了', '吃了'],
-    affirmation: ['是的'],
-    snooze: ['稍后', '等一下'],
-    decline: ['没有'],
-  },
-};
-
-function isPhraseKind(transcript: string, locale: Locale, kind: PhraseKind): boolean {
-  return PHRASES[locale][kind].includes(
-    transcript
-      .toLowerCase()
-      .replace(/[.!。！]/g, '')
-      .trim()
+/** True when `transcript` states that the task is complete, rather than only agreeing. */
+export function isCompletionStatement(transcript: string, locale: Locale): boolean {
+  const { completion, affirmation, filler } = LANGUAGES[locale].replies;
+  const tokens = tokenizeTranscript(transcript, locale);
+  return (
+    !hasQuestionMark(transcript) && consistsOfPhrases(tokens, completion, [affirmation, filler])
   );
 }
 
-/** True when `transcript` states that the task is complete, rather than only agreeing. */
-export function isCompletionStatement(transcript: string, locale: Locale): boolean {
-  return isPhraseKind(transcript, locale, 'completion');
-}
-
+/**
+ * Classifies a reply to "Have you done it?". Every token must belong to a known phrase, so
+ * negation, doubt, another day, another person or television dialogue prevents a confirmation
+ * without being listed anywhere.
+ */
 export function classifyReply(transcript: string, locale: Locale): Reply {
+  const { affirmation, snooze, decline, filler } = LANGUAGES[locale].replies;
+  const tokens = tokenizeTranscript(transcript, locale);
+
   if (isCompletionStatement(transcript, locale)) return 'confirm';
-  if (isPhraseKind(transcript, locale, 'affirmation')) return 'confirm';
-  if (isPhraseKind(transcript, locale, 'snooze')) return 'snooze';
-  return isPhraseKind(transcript, locale, 'decline') ? 'decline' : 'unknown';
+  if (!hasQuestionMark(transcript) && consistsOfPhrases(tokens, affirmation, [filler])) {
+    return 'confirm';
+  }
+  if (consistsOfPhrases(tokens, decline, [filler])) return 'decline';
+  return consistsOfPhrases(tokens, snooze, [affirmation, decline, filler]) ? 'snooze' : 'unknown';
 }

@@ -1,6 +1,7 @@
+export * from './classifyAnswer';
 export * from './classifyIntent';
 export * from './classifyMediaCommand';
 export * from './classifyReply';
 export * from './containsDosingAdvice';
 export * from './extractTodoText';
-export * from './classifyAnswer';
+export type { Intent, MediaCommand } from './phraseTables';

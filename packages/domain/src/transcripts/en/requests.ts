@@ -1,0 +1,142 @@
+import type { RequestRules, TodoPatterns } from '../phraseTables';
+import { MEDICINE, RELATIVE } from './vocabulary';
+
+const LIST = '(list|lists|checklist|tasks|chores|errands|my to do)';
+const OPENING = '^[hey|hi|hello|ok|oh|well|yes|now|no] [kinbell] [please]';
+const REQUEST = `(${OPENING}|(can|could|would|will) (you|i|we) [please]|(want|need|like|have) [you] to|lets|help me|please|go ahead and)`;
+
+export const requests: RequestRules = {
+  checkConfirmation: {
+    phrases: [
+      `((did|have|had) i|(if|whether) i [have]) [already|last|remember* to|forget to] (take|taken|took|have|had|do|did|done|use*|put|check*|measure*|miss*|go|been|drink|drunk|confirm*) & (${MEDICINE}|it|them|everything|anything|reminder*|walk|exercise*|pressure|sugar|water|shot)`,
+      `(when|what time) was my last ${MEDICINE}|last time i (took|had)`,
+    ],
+  },
+  addTodo: {
+    phrases: [
+      `(add|put|place|include|insert|write|note|jot|stick|pop|throw|append|enter|(needs to|should) (go|be)) & ${LIST}`,
+      `(need|want|like) … (added|put|on) [to|on] (my|the) … ${LIST}|make sure … on … ${LIST}`,
+      'remind me [tomorrow|later|tonight] to|(make|take) a note|(write|jot|note) [this|that] down',
+      `${OPENING} add !(#|up)|(new|create a) (task|to do)|do not let me forget`,
+    ],
+    exceptions: [
+      '((did|have) i|(if|whether|what|that) i [have]) [already] (add*|put|write|wrote|include*|note*)',
+      '(ask*|tell|told) you to (remind me|add|put)',
+    ],
+  },
+  listTodos: {
+    phrases: [
+      '(my|the|to do|shopping|grocery|task|chore) (list|lists|checklist)|my to do|tasks|chores',
+      'errands|(what|which) lists',
+      'what [else] [do] i (have|need) [left] to (do|buy|get done)|(left|anything) to do',
+      'what (needs|must) (doing|to be done|i do)',
+    ],
+    exceptions: [
+      '[my|the] (reminder* list|list of [my|the|all] reminders|list of things to remember)',
+    ],
+  },
+  listReminders: {
+    phrases: [
+      'reminder*|reminded|my (schedule|agenda|calendar|diary|appointment*|alarms|plans)',
+      'any (appointment*|alarms|events|plans)',
+      '(what|anything|something|things|thing|items) & (to (remember|recall|keep in mind)|to remind me|not [to|want to] forget|i (forget|forgetting|forgot))',
+      'what is (next|coming up|planned|scheduled|on [for] (today|tomorrow))',
+      'what (do i have|have i got) (on|today|tomorrow|next|planned|this|coming)',
+      `next (${MEDICINE}|appointment)|(when|what time) (is|are) my … ${MEDICINE}`,
+      `(what|which) ${MEDICINE} … (today|tonight|due)|time for my … ${MEDICINE}`,
+    ],
+  },
+  skipTrack: {
+    phrases: [
+      '(next|skip*|another|different|change|switch|following|new|past|after this) & (song|track|tune|music|video|playlist)',
+      `${REQUEST} (skip|next) [it|this|that|ahead] [one] [please] $|(play|to) the next [one]`,
+      'play something (else|different)',
+    ],
+  },
+  changeVolume: {
+    phrases: [
+      'volume|louder|quieter|softer|loudly|quietly|softly|loudness|mute|unmute|speak up',
+      '(too|so) (loud|quiet|soft)|(quiet|pipe) down|loud enough',
+      '(turn|crank) (it|that|this|yourself|(the|your) (sound|music|voice|speaker*|audio|radio)) [way] (up|down)',
+      '(turn (up|down)|raise|lower|increase|decrease|reduce) [the|your] (sound|music|voice|speaker*|audio|radio)',
+      '(not|hardly|barely) hear (you|it)',
+    ],
+  },
+  requestCall: {
+    phrases: [
+      `${REQUEST} [video] (call|phone|ring|dial|telephone|facetime|contact) _`,
+      '(make|place|start) a [phone|video] call|give _ [_] a (call|ring|buzz)',
+      'get _ [_] on the (phone|line)|(ask|tell|have|get) _ [_] [_] (call|ring|phone) me',
+      '(want|like|need|can i|could i|let me) [to] (talk|speak) (to|with) !(you)',
+      '(connect me|put me through|get (hold|in touch)) (to|with|of)',
+      `(call|ring|phone) my ${RELATIVE}`,
+    ],
+    exceptions: ['(do|should|shall|can) i call you|(do|would) you call (a|an|it|that)|call it'],
+  },
+  getWeather: {
+    phrases: [
+      'weather|forecast|humidity|umbrella|raincoat|temperature|how many degrees',
+      '(what is it|is it) like (outside|out)',
+      '(is it|will it|does it|is there|will there|chance*|going to|supposed to|expect*|how) & (rain*|snow*|sunny|cloudy|windy|storm*|fog*|frost*|icy|freezing|humid)',
+      '(is it|will it) [going to] [be|get] [very] (hot|cold|warm|chilly|cool|nice)',
+      'how (hot|cold|warm|chilly) … (it|outside|today)',
+      '(need|wear|take|bring) (a|my) (coat|jacket|sweater|scarf)',
+      'the (high|low) [for] (today|tomorrow|tonight)',
+    ],
+    exceptions: ['under the weather|(my|oven|a) temperature'],
+  },
+  getTime: {
+    phrases: [
+      'what (time|hour) (is it|it is|do you have|have you got|would it be|$)',
+      '(current|exact|right|correct|present|local) time',
+      '(what is|tell me|give me|know|have|got|check|say|need|what) the (time|hour)',
+      'time (is it|please|[right] now|of day|check)|^[the] time ($|in)|clock say',
+    ],
+  },
+  getDate: {
+    phrases: [
+      '(the|todays|tomorrows|current|what|which|full) date|^date|date (today|tomorrow|please)',
+      '(what|which) [is the] (day|month|year) [of the (week|month)] [and _] ($|(is|was|will) (it|today|tomorrow|yesterday|this)|(it|today|tomorrow|this) (is|will)|are we|today|would it)',
+      'what is (today|tomorrow) $|what (today|tomorrow) is',
+      'is (it|today|tomorrow) (monday|tuesday|wednesday|thursday|friday|saturday|sunday|the #)',
+    ],
+  },
+  help: {
+    phrases: [
+      'what [else|things] (can|do) you (do|help)|what you can do|what (can|should) i (ask|say)',
+      'how (do you|does this) work|how do i use (you|this)',
+      '(can|could|will) you help|help (me|with)|(who|what) are you $',
+    ],
+  },
+  goodbye: {
+    phrases: [
+      'goodbye|bye|good night|goodnight|cheerio|(see|talk to|speak to) you (later|soon|tomorrow)',
+      'that (is|will be) all !(right)',
+      `${OPENING} (stop|close|cancel|never mind|nothing [else]|go away|see you) [thanks|thank you] $`,
+    ],
+  },
+  thanks: { phrases: ['thanks|thank you|^cheers|appreciate (it|that)|much obliged'] },
+  greeting: {
+    phrases: [
+      '^(hello|hi|hey|hiya|howdy|morning|good (morning|afternoon|evening|day)) [_] [_] $',
+      'how are you|are you there',
+    ],
+  },
+};
+
+const LIST_NAME = String.raw`(?:(?:my|the|our) )?(?:(?:to.?do|\w+) )?(?:list(?: of [\w ]+? to do)?|to.?do'?s?|tasks|chores)`;
+const ADD = '(?:add|put|place|include|insert|write|note|jot|stick|pop|throw)(?: down)?';
+const ONTO = '(?:on ?to|to|on|in|into)';
+
+export const todos: TodoPatterns = {
+  requests: [
+    String.raw`\b${ADD} ${ONTO} ${LIST_NAME}\b(.*)`,
+    String.raw`\b${ADD} (.+) ${ONTO} (?=my |the |our )${LIST_NAME}\b`,
+    String.raw`\b${ADD} (.+?) ${ONTO} ${LIST_NAME}$`,
+    String.raw`\b(?:need|want|like) (.+?) (?:to be )?(?:added|put) ${ONTO} `,
+    String.raw`\b(?:remind me (?:\w+ )??to|let me forget(?: to)?|a note(?: to| that| of)?|new task)\b(.+)`,
+    String.raw`\b(?:add(?: a (?:task|to.?do)(?: to)?)?|(?:write|jot|note|put) down(?: that)?)\b(.+)`,
+  ].map(source => new RegExp(source, 'i')),
+  padding: /^please\b|(?:,? ?\b(?:please|for me|thanks|thank you))+$/gi,
+  placeholder: /^(?:it|this|that|something|(?:an?|another) (?:new )?(?:item|thing|task))$/i,
+};

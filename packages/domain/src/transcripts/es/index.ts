@@ -1,0 +1,4 @@
+export * from './media';
+export * from './replies';
+export * from './requests';
+export * from './safety';

@@ -1,0 +1,137 @@
+import type { RequestRules, TodoPatterns } from '../phraseTables';
+import { MEDICINE } from './vocabulary';
+
+const LIST = '(lista|listas|listado|tarea|tareas|pendientes|quehaceres|recados|mandados)';
+const WEEKDAY = '(lunes|martes|miércoles|jueves|viernes|sábado|domingo)';
+
+export const requests: RequestRules = {
+  checkConfirmation: {
+    phrases: [
+      `(tomé|tomado|puse|he puesto|hice|he hecho|medí|medido|inyecté|eché|salté) & (${MEDICINE}|presión|tensión|ejercicio*|paseo|caminata)`,
+      '(la|las|lo|los) (tomé|he tomado)|(si|ya) lo (hice|he hecho)',
+    ],
+  },
+  addTodo: {
+    phrases: [
+      `(añad*|agreg*|pon|ponme|ponga|poner|ponlo|pones|apunt*|anot*|inclu*|mete|meter|escrib*|suma|insert*|incorpor*|introduc*|actualiz*) & ${LIST}`,
+      '(recuérdame|recuérdeme|recordarme) !(qué (tengo|hay) !(que)|mis|los|las|cuál*|cuándo|lo que)',
+      '^[por favor] (añade|añada|agrega|agregue|apunta|apúntame|apunte|anota|anótame|anote)',
+      '(toma|tome) nota|nueva tarea',
+    ],
+    exceptions: ['añadid*|agregad*|apuntad*|anotad*|incluid*|añadí'],
+  },
+  listTodos: {
+    phrases: [
+      LIST,
+      'qué [más|cosas] (tengo que|debo|me (falta|queda) [por]|hay que) (hacer|comprar)',
+      '(tengo|algo|hay) pendiente',
+    ],
+    exceptions: [
+      'lista de [los|mis] (recordatorios|eventos|alarmas|citas|reproducción|canciones)',
+      '(recordatorio*|eventos|citas) … pendientes|lista (mis|los|todos)|(estoy|está|eres) lista',
+    ],
+  },
+  listReminders: {
+    phrases: [
+      'recordatorio*|agenda|calendario',
+      '(mis|qué|hay|tengo|algún|alguna|próxim*) (aviso*|alarma*|cita*|evento*|reunión|reuniones|planes|compromiso*|horario)',
+      'mi (horario|cita)',
+      '(qué|algo) (tengo|hay|me toca) [para] (hoy|mañana|ahora|esta|este|después|el)|tengo algo',
+      'programad*|planead*',
+      'previsto & (tengo|algo)',
+      `qué (sigue|toca)|(que|debo|debía) recordar|(próxima|siguiente|próximo) (${MEDICINE}|toma)`,
+      `(toca|tocan) & ${MEDICINE}`,
+    ],
+  },
+  skipTrack: {
+    phrases: [
+      '(siguiente|próxim*|salt*|otra|otro|cambi*|pasa|pasar|pase|omit*|avanz*) & (canción|pista|tema|música|vídeo|episodio|podcast|capítulo)',
+      '^[la|el] siguiente [por favor] $',
+      '(pasa*|pase|salta*|pon|ponga|ve|ir|reproduc*) [a] (la|el|al) (siguiente|próxima)',
+      '^(salta|saltar|sáltala|pon otra) [esta] $',
+    ],
+  },
+  changeVolume: {
+    phrases: [
+      'volumen|silencia*',
+      '(sub*|baj*|aument*|redu*|disminu*) [un poco] [el|la|a la|al|tu|los] (sonido|voz|música|audio|altavo*|radio)',
+      '(habl*|pon*|suen*|música|sonido) … (más|muy|demasiado|menos|tan) (alt*|baj*|fuerte|suave)',
+      '^[un poco|está] (más|muy|demasiado) (alto|bajo|bajito|fuerte) [por favor] $|súbel*|bájal*',
+      'no (te|le|se|lo) (oigo|oye|escucho|escucha)',
+    ],
+  },
+  requestCall: {
+    phrases: [
+      '(llama|llame|llamar|llámale|llámele|llamarle|llámame|llames|marca|márcale|márquele|marcar|telefonea*|contacta*|avisa|avise|avísale) [por (teléfono|favor)] (a|al|con)',
+      '(haz|hazme|haga|hacer*|inicia*) una llamada|videollamada',
+      'que me (llame|llamen|hable|marque)',
+      '(quiero|quisiera|necesito|gustaría|puedo) (hablar|platicar) con !(usted)',
+      '(comunícame|comuníqueme|ponme|póngame|pásame) con',
+    ],
+  },
+  getWeather: {
+    phrases: [
+      'clima|pronóstico|previsión|meteorol*|temperatura*|paraguas|sombrilla|impermeable',
+      'chubasquero|humedad|cuántos grados',
+      '(qué|el|del|buen|mal) tiempo|^tiempo|llov*|lluev*|lluvi*|nev* !(_ _ _ _ _ _)|nieva|nieve',
+      'tormenta*|nublado|soleado|viento|granizo|niebla',
+      '(hace|hará|hacer|haciendo|habrá|hay) [mucho] (frío|calor|sol|fresco|bueno)',
+      '(necesit*|llev*|pon*|coger) … (abrigo|chaqueta|suéter|bufanda|botas|gafas de sol|protector solar)',
+      '(cómo está|qué tal) (el día|afuera|fuera)|qué día hace',
+    ],
+    exceptions: ['todo el tiempo|nevera|mi temperatura'],
+  },
+  getTime: {
+    phrases: [
+      'qué (hora|horas) (es|son|tien*|será*|tenemos|$)',
+      '(dime|dame|diga*|deme|decir*|dices|dice|das|da|tien*|sab*|es) [la] hora !(de)',
+      'hora (actual|exacta|local|en)|^[la] hora [por favor] $',
+    ],
+    exceptions: ['a qué hora'],
+  },
+  getDate: {
+    phrases: [
+      'fecha',
+      '(qué|cuál es el) (día|mes|año) [de la semana|del mes] ($|es|será|fue|era|estamos|cae*|tenemos|de hoy)',
+      `a (cuánto*|cómo|qué) estamos|(es hoy|hoy es|estamos a|mañana es) [el] (${WEEKDAY}|#)`,
+      `es ${WEEKDAY} (hoy|$)|(dime|dígame) el día`,
+    ],
+  },
+  help: {
+    phrases: [
+      'qué [más|cosas] (puede*|sabe*) hacer|qué [te|le] puedo (pedir*|preguntar*|decir*)',
+      'cómo (funciona* [esto] $|se usa)|para qué sirves|quién (eres|es usted)',
+      'ayuda*|ayúdeme',
+    ],
+  },
+  goodbye: {
+    phrases: [
+      'adiós|chao|chau|hasta (luego|mañana|pronto|la próxima)|nos vemos|eso es todo',
+      '^[no] nada más [gracias] $|me voy a (dormir|la cama)|^(para|basta|cierra|cancela*|nada) $',
+    ],
+  },
+  thanks: { phrases: ['gracias|agradezco|muy amable'] },
+  greeting: {
+    phrases: [
+      '^[hola] (hola|buenas|buenos días|buen día|buenas (tardes|noches)|qué tal) [_] $',
+      'cómo (estás|está usted|está $|te va|le va|amaneci*)|estás ahí',
+    ],
+  },
+};
+
+const LIST_NAME = String.raw`(?:a|en) (?:(?:mis?|las?|los) )?(?:lista(?: del? (?:la |las )?(?:compras?|tareas(?: pendientes)?|pendientes|s[uú]per\w*|mandado|cosas (?:por|que) hacer))?|tareas|pendientes)`;
+const NOTE =
+  '(?:a[nñ][aá]d(?:e|a|ir)|agr[eé]g(?:a|ue|ar)|ap[uú]nt(?:a|e|ar)|an[oó]t(?:a|e|ar))(?:me)?';
+const ADD = `(?:${NOTE}|(?:pon(?:ga|er)?|inclu(?:ye|ya|ir)|meter?|escrib(?:e|a|ir))(?:me)?)`;
+
+export const todos: TodoPatterns = {
+  requests: [
+    String.raw`\b${ADD} ${LIST_NAME}\b(.*)`,
+    String.raw`\b${ADD} (.+) ${LIST_NAME}\b`,
+    String.raw`\b(?:${NOTE}|recu[eé]rd[ae]me|recordarme|tom[ae] nota(?: de)?|nueva tarea)\b(.+)`,
+  ].map(source => new RegExp(source, 'i')),
+  padding:
+    /^(?:por favor,? )?(?:que (?:tengo que |hay que |debo )?)?|(?:,? ?\b(?:por favor|gracias))+$/gi,
+  placeholder:
+    /^(?:esto|eso|algo|por favor|(?:una?|otr[oa]|est[ea]) (?:nuev[oa] )?(?:cosa|tarea|elemento|art[ií]culo))$/i,
+};
