@@ -1,3 +1,4 @@
+import type { Forecast, WeatherCondition } from '@kinbell/domain';
 import { z } from 'zod';
 
 import type { ServerConfig } from '../config';
@@ -5,7 +6,7 @@ import type { ServerConfig } from '../config';
 const FORECAST_TIMEOUT_MS = 3000;
 
 /** The WMO weather interpretation codes of each condition. */
-const WEATHER_CODES = {
+const WEATHER_CODES: Record<WeatherCondition, number[]> = {
   clear: [0, 1],
   partlyCloudy: [2],
   cloudy: [3],
@@ -16,21 +17,12 @@ const WEATHER_CODES = {
   snow: [71, 73, 75, 77, 85, 86],
   thunderstorm: [95, 96, 99],
 };
-export type WeatherCondition = keyof typeof WEATHER_CODES;
 
 export interface ForecastRequest {
   latitude: number;
   longitude: number;
   timezone: string;
   temperatureUnit: 'celsius' | 'fahrenheit';
-}
-
-/** Today's weather, in whole degrees of the requested unit. */
-export interface Forecast {
-  condition: WeatherCondition;
-  currentTemperature: number;
-  maxTemperature: number;
-  minTemperature: number;
 }
 
 export interface WeatherProvider {
