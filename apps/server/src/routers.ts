@@ -1,5 +1,6 @@
 import type { Router } from 'express';
 
+import { createAssistantRouter } from './assistant/assistantRoutes';
 import { createAuthRouter } from './auth/authRoutes';
 import { createCallRouter } from './calls/callRoutes';
 import { createCircleRouter } from './circles/circleRoutes';
@@ -10,7 +11,10 @@ import { createMediaRouter } from './media/mediaRoutes';
 import { createCallRequestRouter } from './notifications/callRequestRoutes';
 import { createOccurrenceRouter } from './occurrences/occurrenceRoutes';
 import { createReminderRouter } from './reminders/reminderRoutes';
+import { createRoutineRouter } from './routines/routineRoutes';
+import { createRoutineRunRouter } from './routines/routineRunRoutes';
 import { createTodoRouter } from './todos/todoRoutes';
+import { createWeatherRouter } from './weather/weatherRoutes';
 
 /** Each router declares full paths and is mounted at the root. */
 export function createRouters(context: ServerContext): Router[] {
@@ -25,5 +29,9 @@ export function createRouters(context: ServerContext): Router[] {
     createCallRequestRouter(context),
     createCallRouter(context),
     createMediaRouter(context),
+    createAssistantRouter(context),
+    createRoutineRouter(context),
+    createRoutineRunRouter(context),
+    createWeatherRouter(context),
   ];
 }

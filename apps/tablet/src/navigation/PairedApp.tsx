@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectCurrentActivity } from '../activity/activitySlice';
 import { AlertOverlay } from '../alerts/AlertOverlay';
+import { DialogOverlay } from '../assistant/DialogOverlay';
 import { CallOverlay } from '../calls/CallOverlay';
 import { useTabletSelector } from '../state/hooks';
 import { TabletNavigator } from './TabletNavigator';
@@ -19,6 +20,7 @@ export function PairedApp(): ReactElement {
       <View aria-hidden={isCovered} style={styles.navigator}>
         <TabletNavigator />
       </View>
+      <DialogOverlay />
       <AlertOverlay />
       <CallOverlay />
     </NavigationContainer>

@@ -2,6 +2,9 @@ import { type CallService, connectionStatusChanged, createConnection } from '@ki
 
 import { type AlertActions, createAlertActions } from '../alerts/alertActions';
 import { startAlertController } from '../alerts/alertController';
+import { openCallRequestSender } from '../assistant/callRequestSender';
+import { type ConversationService, startConversation } from '../assistant/conversation';
+import { startSafetyController } from '../assistant/safetyController';
 import { startCallController } from '../calls/callController';
 import { startCircleSync } from '../circle/circleSync';
 import { startHeartbeat } from '../device/heartbeat';
@@ -14,6 +17,7 @@ export interface TabletServices extends PairedCore {
   reminders: ReminderService;
   alerts: AlertActions;
   calls: CallService;
+  conversation: ConversationService;
   setup: SetupService;
 }
 
@@ -34,6 +38,9 @@ export async function startServices(
   const alerts = createAlertActions(core, reminders);
   startAlertController(core, alerts);
   const calls = startCallController(core);
+  const callRequests = await openCallRequestSender(core);
+  startSafetyController(core, callRequests);
+  const conversation = startConversation(core, callRequests);
   const setup = startSetupChecks(core);
   startHeartbeat(core);
 
@@ -43,6 +50,7 @@ export async function startServices(
     reminders,
     alerts,
     calls,
+    conversation,
     setup,
   };
 }

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TalkButton } from '../assistant/TalkButton';
 import { Face } from '../face/Face';
 import { HomeHeader } from '../home/HomeHeader';
 import { HomeTiles } from '../home/HomeTiles';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
       >
         <View style={[styles.assistant, { gap: metrics.gap }]}>
           <Face expression="idle" style={styles.face} />
+          <TalkButton />
         </View>
         <NextReminderCard style={styles.card} />
       </View>

@@ -9,6 +9,7 @@ import { configureStore, type StateFromReducersMapObject, type Store } from '@re
 
 import { activitySlice } from '../activity/activitySlice';
 import { alertSlice } from '../alerts/alertSlice';
+import { dialogSlice } from '../assistant/dialogSlice';
 import { circleSlice } from '../circle/circleSlice';
 import { deviceSlice } from '../device/deviceSlice';
 import { scheduleSlice } from '../reminders/scheduleSlice';
@@ -21,6 +22,7 @@ const reducers = {
   circle: circleSlice.reducer,
   connection: connectionSlice.reducer,
   device: deviceSlice.reducer,
+  dialog: dialogSlice.reducer,
   schedule: scheduleSlice.reducer,
   voice: voiceSlice.reducer,
 };

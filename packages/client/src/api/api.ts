@@ -1,3 +1,4 @@
+import { createAssistantApi, type AssistantApi } from './assistantApi';
 import { type AuthApi, createAuthApi } from './authApi';
 import { type CallRequestApi, createCallRequestApi } from './callRequestApi';
 import { type CallApi, createCallApi } from './callApi';
@@ -7,9 +8,12 @@ import type { HttpClient } from './httpClient';
 import { createMediaApi, type MediaApi } from './mediaApi';
 import { createOccurrenceApi, type OccurrenceApi } from './occurrenceApi';
 import { createReminderApi, type ReminderApi } from './reminderApi';
+import { createRoutineApi, type RoutineApi } from './routineApi';
 import { createTodoApi, type TodoApi } from './todoApi';
+import { createWeatherApi, type WeatherApi } from './weatherApi';
 
 export interface Api {
+  assistant: AssistantApi;
   auth: AuthApi;
   callRequests: CallRequestApi;
   calls: CallApi;
@@ -18,11 +22,14 @@ export interface Api {
   media: MediaApi;
   occurrences: OccurrenceApi;
   reminders: ReminderApi;
+  routines: RoutineApi;
   todos: TodoApi;
+  weather: WeatherApi;
 }
 
 export function createApi(http: HttpClient): Api {
   return {
+    assistant: createAssistantApi(http),
     auth: createAuthApi(http),
     callRequests: createCallRequestApi(http),
     calls: createCallApi(http),
@@ -31,6 +38,8 @@ export function createApi(http: HttpClient): Api {
     media: createMediaApi(http),
     occurrences: createOccurrenceApi(http),
     reminders: createReminderApi(http),
+    routines: createRoutineApi(http),
     todos: createTodoApi(http),
+    weather: createWeatherApi(http),
   };
 }

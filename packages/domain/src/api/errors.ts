@@ -10,6 +10,7 @@ export const ERROR_STATUSES = {
   emailTaken: 409,
   versionConflict: 409,
   reminderLimitReached: 409,
+  routineLimitReached: 409,
   todoLimitReached: 409,
   payloadTooLarge: 413,
   unsupportedMediaType: 415,

@@ -4,7 +4,9 @@ import type { DeviceEvents } from '../devices/device';
 import type { NotificationEvents } from '../notifications/notification';
 import type { OccurrenceEvents } from '../reminders/occurrence';
 import type { ReminderEvents } from '../reminders/reminder';
+import type { RoutineEvents } from '../routines/routine';
 import type { TodoEvents } from '../todos/todo';
+import type { WeatherEvents } from '../weather/weather';
 
 interface SyncEvents {
   /** The server may have lost events, so the client must refetch. */
@@ -19,7 +21,9 @@ export type ServerEvents = SyncEvents &
   NotificationEvents &
   OccurrenceEvents &
   ReminderEvents &
-  TodoEvents;
+  RoutineEvents &
+  TodoEvents &
+  WeatherEvents;
 
 /** Socket.IO events from clients to the server. */
 export type ClientEvents = CallClientEvents;

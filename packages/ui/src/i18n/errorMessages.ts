@@ -1,4 +1,9 @@
-import { defineMessages, MAX_REMINDER_COUNT, type RequestErrorCode } from '@kinbell/domain';
+import {
+  defineMessages,
+  MAX_REMINDER_COUNT,
+  MAX_ROUTINE_COUNT,
+  type RequestErrorCode,
+} from '@kinbell/domain';
 
 export const errorMessages = defineMessages<RequestErrorCode>({
   en: {
@@ -13,6 +18,7 @@ export const errorMessages = defineMessages<RequestErrorCode>({
     emailTaken: 'There is already an account with this email. Try signing in.',
     versionConflict: 'Someone else has just changed this.',
     reminderLimitReached: `You can have up to ${MAX_REMINDER_COUNT} reminders. Delete one first.`,
+    routineLimitReached: `You can have up to ${MAX_ROUTINE_COUNT} routines. Delete one first.`,
     todoLimitReached: 'The list is full at 1,000 things to do. Finish or delete some first.',
     payloadTooLarge: 'That file is too large.',
     unsupportedMediaType: "Kinbell can't use that kind of file.",
@@ -31,6 +37,7 @@ export const errorMessages = defineMessages<RequestErrorCode>({
     emailTaken: 'Ya hay una cuenta con este correo. Prueba a iniciar sesión.',
     versionConflict: 'Otra persona acaba de cambiar esto.',
     reminderLimitReached: `Puedes tener hasta ${MAX_REMINDER_COUNT} recordatorios. Elimina uno antes.`,
+    routineLimitReached: `Puedes tener hasta ${MAX_ROUTINE_COUNT} rutinas. Elimina una antes.`,
     todoLimitReached: 'La lista está llena con 1000 tareas. Completa o elimina algunas antes.',
     payloadTooLarge: 'Ese archivo es demasiado grande.',
     unsupportedMediaType: 'Kinbell no puede usar ese tipo de archivo.',
@@ -49,6 +56,7 @@ export const errorMessages = defineMessages<RequestErrorCode>({
     emailTaken: '这个邮箱已经注册过，请直接登录。',
     versionConflict: '其他人刚刚修改了这项内容。',
     reminderLimitReached: `最多可以有 ${MAX_REMINDER_COUNT} 个提醒，请先删除一个。`,
+    routineLimitReached: `最多可以有 ${MAX_ROUTINE_COUNT} 个日常安排，请先删除一个。`,
     todoLimitReached: '清单已满 1000 项，请先完成或删除一些。',
     payloadTooLarge: '文件太大了。',
     unsupportedMediaType: 'Kinbell 不支持这种文件。',
