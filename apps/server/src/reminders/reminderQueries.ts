@@ -1,7 +1,8 @@
 import type { Reminder } from '@kinbell/domain';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
+import { devices } from '../devices/deviceTables';
 import { reminders } from './reminderTables';
 
 export function listReminders(db: Database, circleId: string): Promise<Reminder[]> {
@@ -9,6 +10,23 @@ export function listReminders(db: Database, circleId: string): Promise<Reminder[
     .select()
     .from(reminders)
     .where(and(eq(reminders.circleId, circleId), isNull(reminders.deletedAt)))
+    .orderBy(reminders.times, reminders.title);
+}
+
+/** Lists the deleted reminders that the circle's tablet still stored at its last heartbeat. */
+export async function listUnsyncedDeletions(db: Database, circleId: string): Promise<Reminder[]> {
+  const [device] = await db.select().from(devices).where(eq(devices.circleId, circleId));
+  const storedIds = Object.keys(device?.reminderVersions ?? {});
+  return db
+    .select()
+    .from(reminders)
+    .where(
+      and(
+        eq(reminders.circleId, circleId),
+        inArray(reminders.id, storedIds),
+        isNotNull(reminders.deletedAt)
+      )
+    )
     .orderBy(reminders.times, reminders.title);
 }
 

@@ -5,7 +5,7 @@ import { authorizeCircleRequest } from '../auth/authorization';
 import type { ServerContext } from '../context';
 import { parseIdParameter, parseInput } from '../http/parseInput';
 import { createReminder, deleteReminder, updateReminder } from './reminderMutations';
-import { listReminders } from './reminderQueries';
+import { listReminders, listUnsyncedDeletions } from './reminderQueries';
 
 export function createReminderRouter(context: ServerContext): Router {
   const router = Router();
@@ -13,6 +13,11 @@ export function createReminderRouter(context: ServerContext): Router {
   router.get('/circles/:circleId/reminders', async (request, response) => {
     const { circleId } = await authorizeCircleRequest(context, request, 'participant');
     response.json({ items: await listReminders(context.db, circleId) });
+  });
+
+  router.get('/circles/:circleId/reminders/unsynced-deletions', async (request, response) => {
+    const { circleId } = await authorizeCircleRequest(context, request, 'member');
+    response.json({ items: await listUnsyncedDeletions(context.db, circleId) });
   });
 
   router.post('/circles/:circleId/reminders', async (request, response) => {
