@@ -46,7 +46,7 @@ export function TimesField({ value: times, hint, error, onChange }: TimesFieldPr
         {times.map((time, index) => (
           <Card key={time} style={styles.chip}>
             <Card onPress={() => setPickerIndex(index)} style={styles.time}>
-              <AppText>{formatLocalTime(time, locale)}</AppText>
+              <AppText numberOfLines={1}>{formatLocalTime(time, locale)}</AppText>
             </Card>
             <IconButton
               icon={X}

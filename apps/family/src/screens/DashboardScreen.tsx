@@ -1,50 +1,92 @@
-import { getLocalDate, getLocalDay, MINUTE_MS, toInstant } from '@kinbell/domain';
-import { EmptyState, IconButton, useClockValue, useMessages } from '@kinbell/ui';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { AppText, Button, EmptyState, useMessages } from '@kinbell/ui';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { useCircle } from '../circles/CircleContext';
+import { useCircle, useMembership } from '../circles/CircleContext';
+import { AdviceBanners } from '../dashboard/AdviceBanners';
+import { DashboardHeader } from '../dashboard/DashboardHeader';
+import { DayHeading } from '../dashboard/DayHeading';
+import { listNearestOccurrences } from '../dashboard/listNearestOccurrences';
+import { MissedBanners } from '../dashboard/MissedBanners';
 import { OccurrenceRow } from '../dashboard/OccurrenceRow';
+import { RecentConfirmations } from '../dashboard/RecentConfirmations';
+import { useTodayOccurrences } from '../dashboard/useTodayOccurrences';
+import { WeekCard } from '../dashboard/WeekCard';
 import { QueryContent } from '../layout/QueryContent';
 import { Screen } from '../layout/Screen';
-import { ScreenHeader } from '../layout/ScreenHeader';
+import { ScreenList } from '../layout/ScreenList';
 import { dashboardMessages } from '../locales/dashboardMessages';
 import { useFamilyNavigation } from '../navigation/routes';
-import { useListOccurrencesQuery } from '../reminders/reminderQueries';
-import { useCore } from '../state/hooks';
+import { useTabletTime } from '../time/useTabletTime';
 
 export function DashboardScreen(): ReactElement {
   const navigation = useFamilyNavigation();
-  const { clock } = useCore();
-  const { id: circleId, seniorName, timezone } = useCircle();
+  const owner = useCircle().members.find(({ role }) => role === 'owner')!;
+  const { seesConfirmations } = useMembership();
+  const tabletTime = useTabletTime();
   const t = useMessages(dashboardMessages);
-  const today = useClockValue(clock, MINUTE_MS, nowMs => getLocalDate(nowMs, timezone));
-  const { startMs, endMs } = getLocalDay(today, timezone);
-  const query = useListOccurrencesQuery({
-    circleId,
-    from: toInstant(startMs),
-    to: toInstant(endMs),
-  });
-  const switchButton = (
-    <IconButton
-      icon={ChevronDown}
-      accessibilityLabel={t('switchCircle')}
-      onPress={() => navigation.navigate('Circles')}
-    />
+  const [isExpanded, setIsExpanded] = useState(false);
+  const query = useTodayOccurrences();
+  const occurrences = query.currentData?.items ?? [];
+  const nearestOccurrences = listNearestOccurrences(occurrences, tabletTime.nowMs);
+
+  const listHeader = (
+    <>
+      {seesConfirmations && <MissedBanners />}
+      <AdviceBanners />
+      {seesConfirmations ? (
+        <DayHeading title={t('today')} occurrences={occurrences} />
+      ) : (
+        <DayHeading title={t('schedule')} />
+      )}
+    </>
+  );
+
+  const emptyState = (
+    <QueryContent query={query}>
+      {() => (
+        <EmptyState icon={Sun} title={t('empty')}>
+          <Button
+            variant="outlined"
+            label={t('addReminder')}
+            onPress={() => navigation.navigate('ReminderEditor', {})}
+          />
+        </EmptyState>
+      )}
+    </QueryContent>
+  );
+
+  const listFooter = (
+    <>
+      {nearestOccurrences.length < occurrences.length && (
+        <Button
+          variant="outlined"
+          label={isExpanded ? t('showFewer') : t('showAll', { total: occurrences.length })}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {seesConfirmations ? (
+        <>
+          <WeekCard />
+          <RecentConfirmations />
+        </>
+      ) : (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {t('confirmationsHidden', { name: owner.displayName })}
+        </AppText>
+      )}
+    </>
   );
 
   return (
-    <Screen hasPullToRefresh header={<ScreenHeader title={seniorName} action={switchButton} />}>
-      <QueryContent query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState icon={Sun} title={t('empty')} />
-          ) : (
-            items.map(item => <OccurrenceRow key={item.id} occurrence={item} />)
-          )
-        }
-      </QueryContent>
+    <Screen isScrollable={false} header={<DashboardHeader />}>
+      <ScreenList
+        data={isExpanded ? occurrences : nearestOccurrences}
+        renderItem={({ item }) => <OccurrenceRow occurrence={item} tabletTime={tabletTime} />}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={query.currentData && listFooter}
+      />
     </Screen>
   );
 }

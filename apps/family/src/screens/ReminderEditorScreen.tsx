@@ -1,72 +1,75 @@
-import { reminderFieldsSchema, WEEKDAYS } from '@kinbell/domain';
 import { Button, commonMessages, useMessages } from '@kinbell/ui';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { useCircle } from '../circles/CircleContext';
 import { ErrorBanner } from '../forms/ErrorBanner';
 import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
-import { useForm } from '../forms/useForm';
 import { WeekdaysField } from '../forms/WeekdaysField';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { reminderMessages } from '../locales/reminderMessages';
 import type { ScreenProps } from '../navigation/routes';
+import { ConflictDialog } from '../reminders/ConflictDialog';
+import { DeleteReminderButton } from '../reminders/DeleteReminderButton';
+import { NextRingBanner } from '../reminders/NextRingBanner';
 import { TimesField } from '../reminders/TimesField';
-import { useServices } from '../state/hooks';
+import { useReminderForm } from '../reminders/useReminderForm';
+import { useTimezoneHint } from '../reminders/useTimezoneHint';
 
 export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): ReactElement {
   const { reminder } = route.params;
-  const { adapters, api, invalidateQueries } = useServices();
-  const circle = useCircle();
   const t = useMessages(reminderMessages);
   const tCommon = useMessages(commonMessages);
-  const [newReminderId] = useState(adapters.generateId);
-
-  const form = useForm({
-    schema: reminderFieldsSchema,
-    initialValues: {
-      title: reminder?.title ?? '',
-      note: reminder?.note ?? '',
-      times: reminder?.times ?? [],
-      days: reminder?.days ?? WEEKDAYS,
-      requireVideo: reminder?.requireVideo ?? false,
-    },
-    fieldMessages: {
-      title: t('titleInvalid'),
-      note: t('noteInvalid'),
-      times: t('timesInvalid'),
-      days: t('daysInvalid'),
-    },
-    async onSubmit(fields) {
-      await (reminder
-        ? api.reminders.updateReminder(circle.id, reminder.id, {
-            ...fields,
-            version: reminder.version,
-          })
-        : api.reminders.createReminder(circle.id, { ...fields, id: newReminderId }));
-      invalidateQueries('reminder:changed');
-      closeScreen();
-    },
-  });
+  const timezoneHint = useTimezoneHint();
+  const { form, baseReminder, conflict, dismissConflict } = useReminderForm(reminder, () =>
+    closeScreen()
+  );
   const { discardDialog, closeScreen } = useDiscardGuard(form.isDirty);
 
   return (
     <Screen
-      header={<ScreenHeader title={t(reminder ? 'editReminder' : 'newReminder')} />}
+      header={
+        <ScreenHeader
+          title={t(baseReminder ? 'editReminder' : 'newReminder')}
+          action={
+            baseReminder && <DeleteReminderButton reminder={baseReminder} onDeleted={closeScreen} />
+          }
+        />
+      }
       footer={
         <>
-          <ErrorBanner errorCode={form.errorCode} />
+          {form.errorCode ? (
+            <ErrorBanner errorCode={form.errorCode} />
+          ) : (
+            <NextRingBanner baseReminder={baseReminder} values={form.values} />
+          )}
           <Button label={tCommon('save')} isBusy={form.isSubmitting} onPress={form.submitForm} />
         </>
       }
     >
-      <TextField label={t('title')} {...form.getFieldProps('title')} />
-      <TextField label={t('note')} multiline {...form.getFieldProps('note')} />
-      <TimesField {...form.getFieldProps('times')} />
-      <WeekdaysField label={t('repeat')} {...form.getFieldProps('days')} />
+      <TextField
+        label={t('title')}
+        placeholder={t('titlePlaceholder')}
+        {...form.getFieldProps('title')}
+      />
+      <TextField
+        label={t('note')}
+        placeholder={t('notePlaceholder')}
+        multiline
+        {...form.getFieldProps('note')}
+      />
+      <TimesField hint={timezoneHint} {...form.getFieldProps('times')} />
+      <WeekdaysField label={t('days')} {...form.getFieldProps('days')} />
       <SwitchField label={t('requireVideo')} {...form.getFieldProps('requireVideo')} />
+      {(reminder ?? baseReminder) && (
+        <SwitchField
+          label={t('pause')}
+          value={!form.values.active}
+          onChange={isPaused => form.getFieldProps('active').onChange(!isPaused)}
+        />
+      )}
+      {conflict && <ConflictDialog conflict={conflict} onClose={dismissConflict} />}
       {discardDialog}
     </Screen>
   );

@@ -1,61 +1,79 @@
-import { formatList, formatLocalTime } from '@kinbell/domain';
-import { Button, EmptyState, useLocale, useMessages } from '@kinbell/ui';
+import { MAX_REMINDER_COUNT } from '@kinbell/domain';
+import { AppText, Button, EmptyState, errorMessages, useMessages } from '@kinbell/ui';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { useCircle } from '../circles/CircleContext';
-import { MenuRow } from '../layout/MenuRow';
 import { QueryContent } from '../layout/QueryContent';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import { ScreenList } from '../layout/ScreenList';
 import { reminderMessages } from '../locales/reminderMessages';
 import { useFamilyNavigation } from '../navigation/routes';
 import { useListRemindersQuery } from '../reminders/reminderQueries';
+import { ReminderRow } from '../reminders/ReminderRow';
+import { useTimezoneHint } from '../reminders/useTimezoneHint';
+import { useUnsyncedReminders } from '../reminders/useUnsyncedReminders';
 
 export function RemindersScreen(): ReactElement {
   const navigation = useFamilyNavigation();
   const circle = useCircle();
-  const locale = useLocale();
   const t = useMessages(reminderMessages);
+  const tError = useMessages(errorMessages);
+  const timezoneHint = useTimezoneHint();
   const query = useListRemindersQuery(circle.id);
+  const reminders = query.currentData?.items ?? [];
+  const unsyncedReminders = useUnsyncedReminders();
+  const deletions = unsyncedReminders.filter(({ id }) => !reminders.some(item => item.id === id));
+  const isFull = reminders.length >= MAX_REMINDER_COUNT;
+
+  const header = (
+    <>
+      <ScreenHeader title={t('listTitle')} />
+      {timezoneHint ? (
+        <AppText variant="caption" color="textMuted">
+          {timezoneHint}
+        </AppText>
+      ) : null}
+    </>
+  );
+
+  const footer = (
+    <>
+      {isFull && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {tError('reminderLimitReached')}
+        </AppText>
+      )}
+      <Button
+        icon={Plus}
+        label={t('newReminder')}
+        isDisabled={isFull}
+        onPress={() => navigation.navigate('ReminderEditor', {})}
+      />
+    </>
+  );
 
   return (
-    <Screen
-      hasPullToRefresh
-      header={<ScreenHeader title={t('listTitle')} />}
-      footer={
-        <Button
-          icon={Plus}
-          label={t('newReminder')}
-          onPress={() => navigation.navigate('ReminderEditor', {})}
-        />
-      }
-    >
-      <QueryContent query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon={Bell}
-              title={t('emptyTitle')}
-              message={t('emptyHint', { name: circle.seniorName })}
-            />
-          ) : (
-            items.map(reminder => (
-              <MenuRow
-                key={reminder.id}
+    <Screen isScrollable={false} header={header} footer={footer}>
+      <ScreenList
+        data={query.currentData && [...deletions, ...reminders]}
+        renderItem={({ item }) => (
+          <ReminderRow reminder={item} isUnsynced={unsyncedReminders.includes(item)} />
+        )}
+        ListEmptyComponent={
+          <QueryContent query={query}>
+            {() => (
+              <EmptyState
                 icon={Bell}
-                title={reminder.title}
-                description={formatList(
-                  reminder.times.map(time => formatLocalTime(time, locale)),
-                  locale
-                )}
-                onPress={() => navigation.navigate('ReminderEditor', { reminder })}
+                title={t('emptyTitle')}
+                message={t('emptyHint', { name: circle.seniorName })}
               />
-            ))
-          )
+            )}
+          </QueryContent>
         }
-      </QueryContent>
+      />
     </Screen>
   );
 }

@@ -1,0 +1,76 @@
+import { AppText, PRESSED_OPACITY, useMessages, useTheme } from '@kinbell/ui';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { useCircle } from '../circles/CircleContext';
+import { dashboardMessages } from '../locales/dashboardMessages';
+import { useFamilyNavigation } from '../navigation/routes';
+import { formatDayAndTime, formatTabletTime, preventLineBreaks } from '../time/tabletTime';
+import { useTabletTime } from '../time/useTabletTime';
+import { hasRecentHeartbeat } from './tabletAdvice';
+
+interface DashboardHeaderProps {
+  action?: ReactNode;
+}
+
+export function DashboardHeader({ action }: DashboardHeaderProps): ReactElement {
+  const navigation = useFamilyNavigation();
+  const { colors, metrics } = useTheme();
+  const { seniorName } = useCircle();
+  const t = useMessages(dashboardMessages);
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <Pressable
+          role="button"
+          aria-label={t('switchCircle')}
+          aria-valuetext={seniorName}
+          onPress={() => navigation.navigate('Circles')}
+          style={({ pressed }) => [
+            styles.switcher,
+            { minHeight: metrics.touchTarget, opacity: pressed ? PRESSED_OPACITY : 1 },
+          ]}
+        >
+          <AppText role="heading" variant="display" numberOfLines={1} style={styles.name}>
+            {seniorName}
+          </AppText>
+          <ChevronDown color={colors.text} size={metrics.iconSize} style={styles.chevron} />
+        </Pressable>
+        {action}
+      </View>
+      <TabletStatus />
+    </View>
+  );
+}
+
+function TabletStatus(): ReactElement {
+  const { device } = useCircle();
+  const tabletTime = useTabletTime();
+  const t = useMessages(dashboardMessages);
+  const isOnline = device !== null && hasRecentHeartbeat(device, tabletTime.nowMs);
+  const localTime = t('timeThere', { time: formatTabletTime(tabletTime.nowMs, tabletTime) });
+
+  function describeConnection(): string {
+    if (!device) return t('noTablet');
+    if (isOnline) return t('tabletOnline');
+    return t('tabletLastSeen', { when: formatDayAndTime(device.lastSeenAt, tabletTime) });
+  }
+
+  return (
+    <AppText variant="caption" color="textMuted">
+      <AppText aria-hidden variant="caption" color={isOnline ? 'primary' : 'warning'}>
+        {isOnline ? '● ' : '○ '}
+      </AppText>
+      {describeConnection()} · {preventLineBreaks(localTime)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 4 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: 12, justifyContent: 'space-between' },
+  switcher: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: 6 },
+  name: { flexShrink: 1 },
+  chevron: { flexShrink: 0 },
+});
