@@ -6,6 +6,7 @@ import { createElement } from 'react';
 
 import { FamilyApp } from './src/FamilyApp';
 import { TimePicker } from './src/native/adapters/TimePicker';
+import { VideoPlayer } from './src/native/adapters/VideoPlayer';
 import type { FamilyAdapters } from './src/native/familyAdapters';
 import { startFamilyHost } from './src/runtime/familyHost';
 
@@ -15,6 +16,7 @@ const adapters: FamilyAdapters = {
   callMedia,
   CallVideo,
   TimePicker,
+  VideoPlayer,
 };
 
 const host = startFamilyHost(adapters);

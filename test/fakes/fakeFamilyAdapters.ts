@@ -2,6 +2,7 @@ import type { CallVideoProps } from '@kinbell/native';
 
 import type { FamilyAdapters } from '../../apps/family/src/native/familyAdapters';
 import type { TimePickerProps } from '../../apps/family/src/native/timePicker';
+import type { VideoPlayerProps } from '../../apps/family/src/native/videoPlayer';
 import type { FakeClock } from '../../dev/fakes/fakeClock';
 import { FakeCallMedia } from './fakeCallMedia';
 import { createFakePlatformAdapters } from './fakePlatform';
@@ -13,5 +14,6 @@ export function createFakeFamilyAdapters(serverUrl: string, clock: FakeClock) {
     callMedia: new FakeCallMedia(),
     CallVideo: createFakeView<CallVideoProps>('callVideo'),
     TimePicker: createFakeView<TimePickerProps>('timePicker'),
+    VideoPlayer: createFakeView<VideoPlayerProps>('videoPlayer'),
   } satisfies FamilyAdapters;
 }

@@ -6,6 +6,7 @@ import { createCallRouter } from './calls/callRoutes';
 import { createCircleRouter } from './circles/circleRoutes';
 import type { ServerContext } from './context';
 import { createDeviceRouter } from './devices/deviceRoutes';
+import { createHistoryRouter } from './history/historyRoutes';
 import { createHealthRouter } from './http/healthRoutes';
 import { createMediaRouter } from './media/mediaRoutes';
 import { createCallRequestRouter } from './notifications/callRequestRoutes';
@@ -25,6 +26,7 @@ export function createRouters(context: ServerContext): Router[] {
     createCircleRouter(context),
     createReminderRouter(context),
     createOccurrenceRouter(context),
+    createHistoryRouter(context),
     createTodoRouter(context),
     createCallRequestRouter(context),
     createCallRouter(context),

@@ -6,6 +6,7 @@ import { browserCallMedia, BrowserCallVideo } from './browserCallMedia';
 import { createBrowserPlatform } from './browserPlatform';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserVideoCapture } from './browserVideoCapture';
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 
 export function createPreviewTabletAdapters(parameters: URLSearchParams): TabletAdapters {
   const platform = createBrowserPlatform(parameters);
@@ -28,5 +29,6 @@ export function createPreviewFamilyAdapters(parameters: URLSearchParams): Family
     callMedia: browserCallMedia,
     CallVideo: BrowserCallVideo,
     TimePicker: BrowserTimePicker,
+    VideoPlayer: BrowserVideoPlayer,
   };
 }

@@ -9,6 +9,7 @@ export * from './calls/call';
 export type * from './calls/callMedia';
 export * from './circles/circle';
 export * from './devices/device';
+export * from './history/history';
 export * from './i18n/format';
 export * from './i18n/locale';
 export * from './i18n/messages';

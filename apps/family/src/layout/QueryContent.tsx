@@ -13,8 +13,14 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { navigationMessages } from '../locales/navigationMessages';
 
+export interface QueryState<Data> {
+  currentData?: Data;
+  error?: RequestErrorCode | SerializedError;
+  refetch(): unknown;
+}
+
 interface QueryContentProps<Data> {
-  query: { currentData?: Data; error?: RequestErrorCode | SerializedError; refetch(): unknown };
+  query: QueryState<Data>;
   children(data: Data): ReactNode;
 }
 

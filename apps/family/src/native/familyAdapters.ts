@@ -2,10 +2,12 @@ import type { CallMedia } from '@kinbell/domain';
 import type { CallVideo, PlatformAdapters } from '@kinbell/native';
 
 import type { TimePicker } from './timePicker';
+import type { VideoPlayer } from './videoPlayer';
 
 /** The dependencies that the family app receives from its entry point. */
 export interface FamilyAdapters extends PlatformAdapters {
   callMedia: CallMedia;
   CallVideo: CallVideo;
   TimePicker: TimePicker;
+  VideoPlayer: VideoPlayer;
 }

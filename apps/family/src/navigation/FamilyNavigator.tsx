@@ -8,6 +8,8 @@ import { CircleContext } from '../circles/CircleContext';
 import { selectCurrentCircle } from '../circles/circleSlice';
 import { AddTabletScreen } from '../screens/AddTabletScreen';
 import { CirclesScreen } from '../screens/CirclesScreen';
+import { ConfirmationVideoScreen } from '../screens/ConfirmationVideoScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
 import { ReminderEditorScreen } from '../screens/ReminderEditorScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
@@ -23,6 +25,7 @@ export function FamilyNavigator(): ReactElement {
   const account = useFamilySelector(selectAccount);
   const currentCircle = useFamilySelector(selectCurrentCircle);
   const circle = account ? currentCircle : undefined;
+  const membership = circle?.members.find(({ accountId }) => accountId === account?.id);
 
   return (
     <CircleContext value={circle}>
@@ -32,6 +35,12 @@ export function FamilyNavigator(): ReactElement {
             <>
               <Stack.Screen name="Tabs" component={CircleTabs} />
               <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
+            </>
+          )}
+          {membership?.seesConfirmations && (
+            <>
+              <Stack.Screen name="History" component={HistoryScreen} />
+              <Stack.Screen name="ConfirmationVideo" component={ConfirmationVideoScreen} />
             </>
           )}
           {account ? (

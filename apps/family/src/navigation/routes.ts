@@ -1,4 +1,4 @@
-import type { Reminder } from '@kinbell/domain';
+import type { Occurrence, Reminder } from '@kinbell/domain';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -17,6 +17,8 @@ export type FamilyRoutes = {
   Circles: undefined;
   AddTablet: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
+  History: { localDate: string };
+  ConfirmationVideo: { occurrence: Occurrence };
   ReminderEditor: { reminder?: Reminder };
 };
 

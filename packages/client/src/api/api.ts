@@ -4,6 +4,7 @@ import { type CallRequestApi, createCallRequestApi } from './callRequestApi';
 import { type CallApi, createCallApi } from './callApi';
 import { type CircleApi, createCircleApi } from './circleApi';
 import { createDeviceApi, type DeviceApi } from './deviceApi';
+import { createHistoryApi, type HistoryApi } from './historyApi';
 import type { HttpClient } from './httpClient';
 import { createMediaApi, type MediaApi } from './mediaApi';
 import { createOccurrenceApi, type OccurrenceApi } from './occurrenceApi';
@@ -19,6 +20,7 @@ export interface Api {
   calls: CallApi;
   circles: CircleApi;
   devices: DeviceApi;
+  history: HistoryApi;
   media: MediaApi;
   occurrences: OccurrenceApi;
   reminders: ReminderApi;
@@ -35,6 +37,7 @@ export function createApi(http: HttpClient): Api {
     calls: createCallApi(http),
     circles: createCircleApi(http),
     devices: createDeviceApi(http),
+    history: createHistoryApi(http),
     media: createMediaApi(http),
     occurrences: createOccurrenceApi(http),
     reminders: createReminderApi(http),
