@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { createApp } from '../apps/server/src/app';
 import { ConfigError, readConfig } from '../apps/server/src/config';
+import { startJobRunner } from '../apps/server/src/jobs/jobRunner';
 import { createDatabase, DEV_DATABASE_URL } from './database';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeServerAdapters } from './fakes/fakeServerAdapters';
@@ -73,6 +74,7 @@ async function main(): Promise<void> {
   allowPreviewOrigin(app.httpServer);
   await app.listen();
   await seedDatabase(app.context);
+  await startJobRunner(app.context);
   serveRecords(adapters);
   startPreview();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(0));

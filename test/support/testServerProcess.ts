@@ -10,6 +10,8 @@ allowPreviewOrigin(app.httpServer);
 
 const commands = {
   setTime: epochMs => clock.setTime(epochMs),
+  runJobs: () => app.runJobs(),
+  listPushes: () => app.pushSender.messages,
   listMail: () => app.mailer.messages,
 };
 

@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
+import { registerCallHandlers } from './calls/callHandlers';
 import { ConfigError, type ServerConfig } from './config';
 import type { ServerAdapters, ServerContext } from './context';
 import { openDatabase } from './db/database';
@@ -13,12 +14,15 @@ import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { createRequestLogger } from './http/requestLogger';
 import { createBackgroundTasks } from './jobs/backgroundTasks';
 import { createMediaDirectory } from './media/mediaFiles';
+import { openEventBus } from './realtime/eventBus';
+import { resyncSocketsAfterOutages } from './realtime/resyncSockets';
 import { acceptSocketConnections, createSocketServer } from './realtime/socketServer';
 import { createRouters } from './routers';
 
 // This file and the production bundle are both one directory below the package root.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const MAX_JSON_BODY_BYTES = 64 * 1024;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export interface App {
   context: ServerContext;
@@ -26,6 +30,7 @@ export interface App {
   httpServer: Server;
   /** Listens on `HOST` and `PORT`, and returns the bound port. */
   listen(): Promise<number>;
+  /** Stops listening, closes the sockets, and resolves when running requests have finished. */
   close(): Promise<void>;
 }
 
@@ -40,9 +45,19 @@ export async function createApp(config: ServerConfig, adapters: ServerAdapters):
   const expressApp = express();
   const httpServer = createServer(expressApp);
   const io = createSocketServer(httpServer);
+  const eventBus = await openEventBus(io, config.DATABASE_URL, adapters.logger);
   const pushSender = adapters.createPushSender({ ...adapters, db, io });
   const backgroundTasks = createBackgroundTasks(adapters.logger);
-  const context: ServerContext = { ...adapters, config, db, pool, io, pushSender, backgroundTasks };
+  const context: ServerContext = {
+    ...adapters,
+    config,
+    db,
+    pool,
+    io,
+    eventBus,
+    pushSender,
+    backgroundTasks,
+  };
 
   expressApp.set('trust proxy', config.TRUST_PROXY);
   expressApp.use(createRequestLogger(context.logger));
@@ -52,6 +67,8 @@ export async function createApp(config: ServerConfig, adapters: ServerAdapters):
   expressApp.use(rejectUnknownRoute);
   expressApp.use(createErrorHandler(context.logger));
   acceptSocketConnections(context);
+  resyncSocketsAfterOutages(context);
+  registerCallHandlers(context);
 
   return {
     context,
@@ -65,8 +82,12 @@ export async function createApp(config: ServerConfig, adapters: ServerAdapters):
       return (httpServer.address() as AddressInfo).port;
     },
     async close() {
+      // A keep-alive connection would otherwise stay open after its last response.
+      const timerId = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
       await io.close();
+      clearInterval(timerId);
       await backgroundTasks.waitForTasks();
+      await eventBus.close();
       await pool.end();
     },
   };

@@ -8,6 +8,7 @@ import type { Database } from './db/database';
 import type { BackgroundTasks } from './jobs/backgroundTasks';
 import type { Mailer } from './mail/mailer';
 import type { PushSender, PushSenderDependencies } from './notifications/pushSender';
+import type { EventBus } from './realtime/eventBus';
 import type { SocketServer } from './realtime/socketServer';
 import type { WeatherProvider } from './weather/weatherProvider';
 
@@ -26,6 +27,7 @@ export interface ServerContext extends ServerAdapters {
   db: Database;
   pool: Pool;
   io: SocketServer;
+  eventBus: EventBus;
   pushSender: PushSender;
   backgroundTasks: BackgroundTasks;
 }

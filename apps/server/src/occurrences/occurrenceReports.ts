@@ -1,41 +1,137 @@
-import { isResolved, type Occurrence } from '@kinbell/domain';
-import { and, eq } from 'drizzle-orm';
+import {
+  generateOccurrences,
+  getMissedDeadline,
+  idSchema,
+  isResolved,
+  type Occurrence,
+  SECOND_MS,
+} from '@kinbell/domain';
+import { and, eq, like, lt, ne, notExists, type SQL } from 'drizzle-orm';
 
 import { lockCircle } from '../circles/circleQueries';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
-import { getRoomName } from '../realtime/rooms';
+import { mediaFiles } from '../media/mediaTables';
+import { queueOccurrenceNotifications } from '../notifications/notificationQueue';
+import { notifiedOccurrences } from '../notifications/notificationTables';
 import { findReminder } from '../reminders/reminderQueries';
+import { emitOccurrenceUpdate } from './emitOccurrenceUpdate';
+import { toMissedOccurrence } from './missedOccurrences';
 import { occurrences } from './occurrenceTables';
-import { refreshSchedule } from './schedule';
+
+/** Lets the tablet report each simultaneous miss, so that they share one notification. */
+export const REPORTED_MISS_DELAY_MS = 5 * SECOND_MS;
+/** Exceeds the 10 s during which the tablet offers Undo. */
+export const CORRECTION_DELAY_MS = 15 * SECOND_MS;
+
+interface ReportResult {
+  latest: Occurrence;
+  isStored: boolean;
+}
 
 /** Stores a tablet's `report` unless the stored revision is as high, and returns the winner. */
 export async function storeOccurrenceReport(
   { db, io, clock }: ServerContext,
   report: Occurrence
 ): Promise<Occurrence> {
-  const { circleId, reminderId } = report;
-  const hasReportId = and(eq(occurrences.circleId, circleId), eq(occurrences.id, report.id));
+  const nowMs = clock.now();
+  const occurrence = applyMissedDeadline(report, nowMs);
+  if (occurrence.videoPath) await requireVideo(db, occurrence.circleId, occurrence.videoPath);
 
-  const latest = await db.transaction(async transaction => {
-    await lockCircle(transaction, circleId);
-    const [stored] = await transaction.select().from(occurrences).where(hasReportId).for('update');
-    if (stored && stored.revision >= report.revision) return stored;
-    if (stored) {
-      await transaction.update(occurrences).set(report).where(hasReportId);
-      return report;
-    }
-    if (!(await findReminder(transaction, circleId, reminderId))) {
-      throw new HttpError('notFound', `reminder ${reminderId} does not exist`);
-    }
-    await transaction.insert(occurrences).values(report);
-    // The row may be absent because family cancelled it; an unresolved report must not restore it.
-    if (!isResolved(report)) await refreshSchedule(transaction, circleId, clock.now(), reminderId);
-    return report;
-  });
-
-  if (latest === report) {
-    io.to(getRoomName('confirmations', circleId)).emit('occurrence:updated', report);
-  }
+  const { latest, isStored } = (await updateWithoutNotification(db, occurrence))
+    ? { latest: occurrence, isStored: true }
+    : await db.transaction(transaction => storeWithNotification(transaction, occurrence, nowMs));
+  if (isStored) emitOccurrenceUpdate(io, latest);
   return latest;
+}
+
+/** A delayed `ringing` or `snoozed` report explains a miss, but does not reopen it. */
+function applyMissedDeadline(report: Occurrence, nowMs: number): Occurrence {
+  if (report.state === 'missed') {
+    // An undone confirmation of an occurrence that never rang has no `missedReason`.
+    return { ...report, missedReason: report.missedReason ?? 'deviceOffline' };
+  }
+  const isOverdue = !isResolved(report) && nowMs >= getMissedDeadline(report);
+  return isOverdue ? toMissedOccurrence(report) : report;
+}
+
+async function requireVideo(db: Database, circleId: string, videoPath: string): Promise<void> {
+  const { data: id } = idSchema.safeParse(videoPath.replace('/media/', ''));
+  const isCircleVideo = and(
+    eq(mediaFiles.circleId, circleId),
+    like(mediaFiles.contentType, 'video/%')
+  );
+  if (!id || (await db.$count(mediaFiles, and(eq(mediaFiles.id, id), isCircleVideo))) === 0) {
+    throw new HttpError('invalidInput', `videoPath: ${videoPath} is not a video of this circle`);
+  }
+}
+
+function matchOccurrence({ circleId, id }: Occurrence): SQL | undefined {
+  return and(eq(occurrences.circleId, circleId), eq(occurrences.id, id));
+}
+
+/** The usual case, in one statement: a newer report of a stored occurrence that was never missed. */
+async function updateWithoutNotification(db: Database, occurrence: Occurrence): Promise<boolean> {
+  if (occurrence.state === 'missed') return false;
+  const notifiedMembers = db
+    .select({ accountId: notifiedOccurrences.accountId })
+    .from(notifiedOccurrences)
+    .where(
+      and(
+        eq(notifiedOccurrences.circleId, occurrence.circleId),
+        eq(notifiedOccurrences.occurrenceId, occurrence.id)
+      )
+    );
+  const { rowCount } = await db
+    .update(occurrences)
+    .set(occurrence)
+    .where(
+      and(
+        matchOccurrence(occurrence),
+        lt(occurrences.revision, occurrence.revision),
+        ne(occurrences.state, 'missed'),
+        notExists(notifiedMembers)
+      )
+    );
+  return rowCount === 1;
+}
+
+async function storeWithNotification(
+  transaction: Database,
+  occurrence: Occurrence,
+  nowMs: number
+): Promise<ReportResult> {
+  await lockCircle(transaction, occurrence.circleId);
+  const hasSameId = matchOccurrence(occurrence);
+  const [stored] = await transaction.select().from(occurrences).where(hasSameId).for('update');
+  if (stored && stored.revision >= occurrence.revision) return { latest: stored, isStored: false };
+
+  // A cancelled occurrence keeps its outcome as history, but is neither restored nor announced.
+  const isCancelled = !stored && !(await isScheduled(transaction, occurrence));
+  if (isCancelled && !isResolved(occurrence)) return { latest: occurrence, isStored: false };
+
+  if (stored) await transaction.update(occurrences).set(occurrence).where(hasSameId);
+  else await transaction.insert(occurrences).values(occurrence);
+
+  if (!isCancelled && isResolved(occurrence) && occurrence.state !== stored?.state) {
+    const isMissed = occurrence.state === 'missed';
+    await queueOccurrenceNotifications(transaction, {
+      kind: isMissed ? 'missed' : 'correction',
+      delayMs: isMissed ? REPORTED_MISS_DELAY_MS : CORRECTION_DELAY_MS,
+      occurrences: [occurrence],
+      nowMs,
+    });
+  }
+  return { latest: occurrence, isStored: true };
+}
+
+/** True if the reminder, as it is now, generates `occurrence`. */
+async function isScheduled(db: Database, occurrence: Occurrence): Promise<boolean> {
+  const { circleId, reminderId, timezone, dueAt } = occurrence;
+  const reminder = await findReminder(db, circleId, reminderId);
+  if (!reminder) throw new HttpError('notFound', `reminder ${reminderId} does not exist`);
+  if (reminder.deletedAt) return false;
+  const window = { timezone, fromMs: Date.parse(dueAt), toMs: Date.parse(dueAt) + 1 };
+  return generateOccurrences([reminder], window).some(({ id }) => id === occurrence.id);
 }

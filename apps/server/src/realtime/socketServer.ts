@@ -1,7 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 
 import type { ClientEvents, ServerEvents } from '@kinbell/domain';
-import { type DefaultEventsMap, Server, type Socket } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 
 import { authenticateToken, type Principal } from '../auth/principal';
 import type { ServerContext } from '../context';
@@ -10,12 +10,17 @@ import { listRoomNames } from './rooms';
 
 const MAX_MESSAGE_BYTES = 64 * 1024;
 
+interface InterServerEvents {
+  /** The sending process failed to publish at least one event. */
+  'events:lost': () => void;
+}
+
 interface SocketData {
   principal: Principal;
 }
 
-export type SocketServer = Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
-export type ServerSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
+export type SocketServer = Server<ClientEvents, ServerEvents, InterServerEvents, SocketData>;
+export type ServerSocket = Socket<ClientEvents, ServerEvents, InterServerEvents, SocketData>;
 
 export function createSocketServer(httpServer: HttpServer): SocketServer {
   return new Server(httpServer, { serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES });

@@ -1,0 +1,39 @@
+import { authenticateToken } from '../auth/principal';
+import type { ServerContext } from '../context';
+import { listRoomNames } from './rooms';
+import type { ServerSocket } from './socketServer';
+
+/** A database outage loses events and room changes between processes, but closes no socket. */
+export function resyncSocketsAfterOutages(context: ServerContext): void {
+  const { io, eventBus, backgroundTasks } = context;
+
+  function resyncLocalSockets(): void {
+    backgroundTasks.startTask(async () => {
+      // One socket at a time, which spreads the clients' refetches.
+      for (const socket of [...io.sockets.sockets.values()]) {
+        if (socket.connected) await resyncSocket(context, socket);
+      }
+    });
+  }
+
+  eventBus.status.on('connected', resyncLocalSockets);
+  eventBus.status.on('publishingRestored', () => io.serverSideEmit('events:lost'));
+  io.on('events:lost', resyncLocalSockets);
+}
+
+async function resyncSocket(context: ServerContext, socket: ServerSocket): Promise<void> {
+  // A disconnected client repeats the handshake, which joins the right rooms, and then refetches.
+  if (await hasCurrentRooms(context, socket)) socket.emit('sync:required');
+  else socket.disconnect();
+}
+
+/** False also when the token of the handshake can no longer be verified. */
+async function hasCurrentRooms(context: ServerContext, socket: ServerSocket): Promise<boolean> {
+  const principal = await authenticateToken(context, socket.handshake.auth.token).catch(() => null);
+  if (!principal) return false;
+  const expectedRooms = [socket.id, ...listRoomNames(principal)];
+  return (
+    expectedRooms.length === socket.rooms.size &&
+    expectedRooms.every(room => socket.rooms.has(room))
+  );
+}
