@@ -5,15 +5,18 @@ import {
   signUpSchema,
   toInstant,
 } from '@kinbell/domain';
-import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
+import { hash as hashPassword } from '@node-rs/argon2';
 import { Router } from 'express';
 
 import type { ServerContext } from '../context';
+import { getClientAddress } from '../http/clientAddress';
 import { HttpError } from '../http/httpError';
 import { parseInput } from '../http/parseInput';
+import { limitFailures, limitRequests } from '../http/rateLimits';
 import { accountColumns, accounts } from './authTables';
-import { createSession, refreshSession } from './sessions';
+import { createCodeMail, sendMailInBackground } from './emailCodes';
+import { logIn } from './passwords';
+import { createSession, deleteSession, refreshSession } from './sessions';
 
 export function createAuthRouter(context: ServerContext): Router {
   const { db, clock } = context;
@@ -21,6 +24,7 @@ export function createAuthRouter(context: ServerContext): Router {
 
   router.post('/auth/signup', async (request, response) => {
     const { password, ...profile } = parseInput(signUpSchema, request.body);
+    await limitRequests(context, { signUpByAddress: getClientAddress(request) });
     const passwordHash = await hashPassword(password);
     const [account] = await db
       .insert(accounts)
@@ -28,26 +32,31 @@ export function createAuthRouter(context: ServerContext): Router {
       .onConflictDoNothing()
       .returning(accountColumns);
     if (!account) throw new HttpError('emailTaken', 'email already has an account');
+    sendMailInBackground(context, await createCodeMail(context, account, 'verification'));
     const result: AuthResult = { ...(await createSession(context, account.id)), account };
     response.status(201).json(result);
   });
 
   router.post('/auth/login', async (request, response) => {
-    const { email, password } = parseInput(loginSchema, request.body);
-    const [row] = await db.select().from(accounts).where(eq(accounts.email, email));
-    // Hashing for an unknown email makes the response time independent of its existence.
-    const isValid = await (row
-      ? verifyPassword(row.passwordHash, password)
-      : hashPassword(password).then(() => false));
-    if (!row || !isValid) throw new HttpError('invalidCredentials', 'email or password is wrong');
-    const { passwordHash, ...account } = row;
-    const result: AuthResult = { ...(await createSession(context, account.id)), account };
-    response.json(result);
+    const input = parseInput(loginSchema, request.body);
+    const address = getClientAddress(request);
+    const limitKeys = {
+      loginByEmailAndAddress: `${input.email} ${address}`,
+      loginByEmail: input.email,
+      loginByAddress: address,
+    };
+    response.json(await limitFailures(context, limitKeys, () => logIn(context, input)));
   });
 
   router.post('/auth/refresh', async (request, response) => {
     const { refreshToken } = parseInput(refreshSchema, request.body);
     response.json(await refreshSession(context, refreshToken));
+  });
+
+  router.post('/auth/logout', async (request, response) => {
+    const { refreshToken } = parseInput(refreshSchema, request.body);
+    await deleteSession(context, refreshToken);
+    response.status(204).end();
   });
 
   return router;

@@ -1,6 +1,6 @@
 import type { Locale } from '@kinbell/domain';
 import { getTableColumns } from 'drizzle-orm';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../db/columns';
 
@@ -28,7 +28,25 @@ export const sessions = pgTable(
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     refreshTokenHash: text().notNull().unique(),
+    /** Stays valid until its successor is used, because the client may not have received that. */
+    previousRefreshTokenHash: text().unique(),
     expiresAt: instant().notNull(),
   },
   table => [index().on(table.accountId)]
+);
+
+export type EmailCodePurpose = 'verification' | 'passwordReset';
+
+/** The latest unused code that was mailed to an account for each purpose. */
+export const emailCodes = pgTable(
+  'email_codes',
+  {
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    purpose: text().$type<EmailCodePurpose>().notNull(),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  table => [primaryKey({ columns: [table.accountId, table.purpose] })]
 );

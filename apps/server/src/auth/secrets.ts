@@ -1,9 +1,9 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
-import { INVITATION_CODE_LENGTH } from '@kinbell/domain';
+import { ALPHANUMERIC_CODE_LENGTH } from '@kinbell/domain';
 
 /** Omits 0, 1, I, L and O, which readers confuse. */
-const INVITATION_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');
@@ -13,9 +13,9 @@ export function generateSixDigitCode(): string {
   return String(randomInt(1_000_000)).padStart(6, '0');
 }
 
-export function generateInvitationCode(): string {
-  return Array.from({ length: INVITATION_CODE_LENGTH }, () =>
-    INVITATION_CODE_ALPHABET.charAt(randomInt(INVITATION_CODE_ALPHABET.length))
+export function generateAlphanumericCode(): string {
+  return Array.from({ length: ALPHANUMERIC_CODE_LENGTH }, () =>
+    CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))
   ).join('');
 }
 

@@ -26,7 +26,7 @@ export async function listCircleDetails(
     .from(memberships)
     .innerJoin(accounts, eq(accounts.id, memberships.accountId))
     .where(inArray(memberships.circleId, circleIds))
-    .orderBy(desc(memberships.role), accounts.displayName);
+    .orderBy(desc(memberships.role), accounts.displayName, accounts.id);
 
   return rows.map(({ circle: { scheduledAt, ...circle }, device }) => ({
     ...circle,

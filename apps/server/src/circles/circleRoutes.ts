@@ -1,19 +1,23 @@
-import { randomUUID } from 'node:crypto';
-
-import { circleCreationSchema, type Membership, toInstant } from '@kinbell/domain';
-import { Router } from 'express';
+import { circleCreationSchema, deviceReplacementSchema } from '@kinbell/domain';
+import { type Request, Router } from 'express';
 
 import { authorizeAccountRequest, authorizeCircleRequest } from '../auth/authorization';
 import type { ServerContext } from '../context';
-import { joinDeviceRooms, lockDeviceByPairingCode, pairDevice } from '../devices/pairing';
+import { replaceDevice } from '../devices/unpairing';
+import { getClientAddress } from '../http/clientAddress';
 import { parseInput } from '../http/parseInput';
-import { applyMembershipRooms } from '../realtime/membershipRooms';
+import { limitFailures, type RateLimitKeys } from '../http/rateLimits';
+import { emitCircleChanged } from './circleEvents';
+import { createCircle } from './circleMutations';
 import { getCircleDetails, listCircleDetails } from './circleQueries';
-import { circles, memberships } from './circleTables';
 import { createMembershipRouter } from './membershipRoutes';
 
+function getPairingLimitKeys(request: Request, accountId: string): RateLimitKeys {
+  return { pairingByAccount: accountId, pairingByAddress: getClientAddress(request) };
+}
+
 export function createCircleRouter(context: ServerContext): Router {
-  const { db, io, clock } = context;
+  const { db } = context;
   const router = Router();
 
   router.get('/circles', async (request, response) => {
@@ -24,29 +28,25 @@ export function createCircleRouter(context: ServerContext): Router {
 
   router.post('/circles', async (request, response) => {
     const { accountId } = await authorizeAccountRequest(context, request);
-    const { pairingCode, seniorName } = parseInput(circleCreationSchema, request.body);
-    const now = toInstant(clock.now());
-    const circleId = randomUUID();
-    const membership: Membership = { circleId, accountId, role: 'owner', seesConfirmations: true };
-
-    const deviceId = await db.transaction(async transaction => {
-      const { id, timezone } = await lockDeviceByPairingCode(transaction, pairingCode, now);
-      await transaction
-        .insert(circles)
-        .values({ id: circleId, seniorName, ownerId: accountId, timezone, scheduledAt: now });
-      await transaction.insert(memberships).values(membership);
-      await pairDevice(transaction, id, circleId, now);
-      return id;
-    });
-
-    applyMembershipRooms(io, membership);
-    joinDeviceRooms(io, deviceId, circleId);
-    response.status(201).json(await getCircleDetails(db, circleId));
+    const input = parseInput(circleCreationSchema, request.body);
+    const circleId = await limitFailures(context, getPairingLimitKeys(request, accountId), () =>
+      createCircle(context, accountId, input)
+    );
+    response.status(201).json(await emitCircleChanged(context, circleId));
   });
 
   router.get('/circles/:circleId', async (request, response) => {
     const { circleId } = await authorizeCircleRequest(context, request, 'participant');
     response.json(await getCircleDetails(db, circleId));
+  });
+
+  router.put('/circles/:circleId/device', async (request, response) => {
+    const { circleId, principal } = await authorizeCircleRequest(context, request, 'owner');
+    const { pairingCode } = parseInput(deviceReplacementSchema, request.body);
+    await limitFailures(context, getPairingLimitKeys(request, principal.accountId), () =>
+      replaceDevice(context, circleId, pairingCode)
+    );
+    response.json(await emitCircleChanged(context, circleId));
   });
 
   router.use(createMembershipRouter(context));

@@ -7,17 +7,17 @@ import {
 } from '@kinbell/domain';
 import { and, eq, gt } from 'drizzle-orm';
 
-import { generateInvitationCode, hashToken } from '../auth/secrets';
+import { generateAlphanumericCode, hashToken } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/httpError';
-import { invitations, memberships } from './circleTables';
+import { circles, invitations, memberships } from './circleTables';
 import { matchMembership } from './memberships';
 
 export async function createInvitation(
   { db, clock }: ServerContext,
   circleId: string
 ): Promise<Invitation> {
-  const code = generateInvitationCode();
+  const code = generateAlphanumericCode();
   const expiresAt = toInstant(clock.now() + INVITATION_LIFETIME_DAYS * DAY_MS);
   await db.insert(invitations).values({ codeHash: hashToken(code), circleId, expiresAt });
   return { code, expiresAt };
@@ -29,13 +29,18 @@ export function acceptInvitation(
   accountId: string,
   code: string
 ): Promise<Membership> {
-  const hasCode = eq(invitations.codeHash, hashToken(code));
+  const hasValidCode = and(
+    eq(invitations.codeHash, hashToken(code)),
+    gt(invitations.expiresAt, toInstant(clock.now()))
+  );
   return db.transaction(async transaction => {
+    // The circle is locked before the invitation, as it is when its owner leaves.
     const [invitation] = await transaction
-      .select()
-      .from(invitations)
-      .where(and(hasCode, gt(invitations.expiresAt, toInstant(clock.now()))))
-      .for('update');
+      .select({ circleId: circles.id })
+      .from(circles)
+      .innerJoin(invitations, eq(invitations.circleId, circles.id))
+      .where(hasValidCode)
+      .for('no key update');
     if (!invitation) throw new HttpError('invalidCode', 'code is unknown, used or expired');
 
     const { circleId } = invitation;
@@ -43,7 +48,7 @@ export function acceptInvitation(
       .insert(memberships)
       .values({ circleId, accountId, role: 'member', seesConfirmations: false })
       .onConflictDoNothing();
-    if (rowCount) await transaction.delete(invitations).where(hasCode);
+    if (rowCount) await transaction.delete(invitations).where(hasValidCode);
     const [membership] = await transaction
       .select()
       .from(memberships)

@@ -1,3 +1,5 @@
+import { readdir } from 'node:fs/promises';
+
 import { DAY_MS } from '@kinbell/domain';
 import { describe, expect, it } from 'vitest';
 
@@ -6,8 +8,10 @@ import {
   createTestAccount,
   createTestCircle,
   createTestInvitation,
+  createTestReminder,
 } from '../../../../test/fixtures/circles';
 import { setUpTestApp } from '../../../../test/support/setUpTestApp';
+import { storeMediaFile } from '../media/mediaFiles';
 
 const app = setUpTestApp();
 
@@ -78,5 +82,35 @@ describe('DELETE /circles/:circleId/members/:accountId', () => {
   it('returns 403 when the owner leaves', async () => {
     const { owner, path } = await createTestCircle(app);
     expect((await owner.agent.delete(`${path}/members/${owner.id}`)).status).toBe(403);
+  });
+});
+
+describe('DELETE /circles/:circleId/owner', () => {
+  it('passes the circle to a member who sees confirmations', async () => {
+    const circle = await createTestCircle(app);
+    await addTestMember(app, circle, { displayName: 'Bruno' });
+    const member = await addTestMember(app, circle, { seesConfirmations: true });
+    await circle.owner.agent.delete(`${circle.path}/owner`).expect(204);
+    expect((await member.agent.get(circle.path)).body).toMatchObject({
+      ownerId: member.id,
+      members: [{ accountId: member.id, role: 'owner' }, { displayName: 'Bruno' }],
+    });
+  });
+
+  it("cancels the previous owner's unused invitations", async () => {
+    const circle = await createTestCircle(app);
+    await addTestMember(app, circle);
+    const { code } = await createTestInvitation(circle);
+    await circle.owner.agent.delete(`${circle.path}/owner`).expect(204);
+    expect((await joinWithCode(code)).body.error.code).toBe('invalidCode');
+  });
+
+  it('deletes the media files of a circle that has no other member', async () => {
+    const circle = await createTestCircle(app);
+    await createTestReminder(circle);
+    const metadata = { circleId: circle.id, contentType: 'video/mp4' };
+    await storeMediaFile(app.context, metadata, Buffer.from('video'));
+    await circle.owner.agent.delete(`${circle.path}/owner`).expect(204);
+    expect(await readdir(app.context.config.MEDIA_DIRECTORY)).toEqual([]);
   });
 });

@@ -1,4 +1,8 @@
-import { membershipCreationSchema, membershipUpdateSchema } from '@kinbell/domain';
+import {
+  type AcceptedInvitation,
+  membershipCreationSchema,
+  membershipUpdateSchema,
+} from '@kinbell/domain';
 import { Router } from 'express';
 
 import {
@@ -8,8 +12,10 @@ import {
   requireCircleAccess,
 } from '../auth/authorization';
 import type { ServerContext } from '../context';
+import { getClientAddress } from '../http/clientAddress';
 import { HttpError } from '../http/httpError';
 import { parseIdParameter, parseInput } from '../http/parseInput';
+import { limitFailures } from '../http/rateLimits';
 import { applyMembershipRooms } from '../realtime/membershipRooms';
 import { emitCircleChanged } from './circleEvents';
 import { acceptInvitation, createInvitation } from './invitations';
@@ -26,10 +32,15 @@ export function createMembershipRouter(context: ServerContext): Router {
   router.post('/memberships', async (request, response) => {
     const { accountId } = await authorizeAccountRequest(context, request);
     const { code } = parseInput(membershipCreationSchema, request.body);
-    const membership = await acceptInvitation(context, accountId, code);
+    const membership = await limitFailures(
+      context,
+      { invitationByAccount: accountId, invitationByAddress: getClientAddress(request) },
+      () => acceptInvitation(context, accountId, code)
+    );
     applyMembershipRooms(context.io, membership);
     const circle = await emitCircleChanged(context, membership.circleId);
-    response.status(201).json({ ...membership, circle });
+    const result: AcceptedInvitation = { ...membership, circle };
+    response.status(201).json(result);
   });
 
   router.patch('/circles/:circleId/members/:accountId', async (request, response) => {
@@ -45,9 +56,16 @@ export function createMembershipRouter(context: ServerContext): Router {
     if (accountId !== principal.accountId) {
       requireCircleAccess(principal, circleId, 'owner');
     } else if (hasCircleAccess(principal, circleId, 'owner')) {
-      throw new HttpError('forbidden', 'the owner cannot leave the circle');
+      throw new HttpError('forbidden', 'the owner leaves with DELETE /circles/:circleId/owner');
     }
     await deleteMembership(context, circleId, accountId);
+    response.status(204).end();
+  });
+
+  // A separate route, because it can delete the circle.
+  router.delete('/circles/:circleId/owner', async (request, response) => {
+    const { circleId, principal } = await authorizeCircleRequest(context, request, 'owner');
+    await deleteMembership(context, circleId, principal.accountId);
     response.status(204).end();
   });
 

@@ -15,10 +15,14 @@ import { DEVICE_TOKEN_PREFIX } from '../auth/principal';
 import { generateToken, hashToken } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { getClientAddress } from '../http/clientAddress';
+import { HttpError } from '../http/httpError';
 import { parseInput } from '../http/parseInput';
+import { limitRequests } from '../http/rateLimits';
 import { deviceColumns, devices } from './deviceTables';
 import { recordHeartbeat } from './heartbeat';
 import { renewPairingCode } from './pairing';
+import { unpairDevice } from './unpairing';
 
 async function getDevice(db: Database, deviceId: string): Promise<Device> {
   const [device] = await db.select(deviceColumns).from(devices).where(eq(devices.id, deviceId));
@@ -31,6 +35,7 @@ export function createDeviceRouter(context: ServerContext): Router {
 
   router.post('/devices', async (request, response) => {
     const registration = parseInput(deviceRegistrationSchema, request.body);
+    await limitRequests(context, { deviceRegistrationByAddress: getClientAddress(request) });
     const deviceId = randomUUID();
     const deviceToken = DEVICE_TOKEN_PREFIX + generateToken();
     await db.insert(devices).values({
@@ -49,6 +54,13 @@ export function createDeviceRouter(context: ServerContext): Router {
     const { deviceId, circleId } = await authorizeDeviceRequest(context, request);
     if (!circleId) await renewPairingCode(context, deviceId);
     response.json(await getDevice(db, deviceId));
+  });
+
+  router.delete('/devices/me', async (request, response) => {
+    const { deviceId, circleId } = await authorizeDeviceRequest(context, request);
+    if (!circleId) throw new HttpError('forbidden', `device ${deviceId} is not paired`);
+    await unpairDevice(context, deviceId, circleId);
+    response.status(204).end();
   });
 
   router.post('/devices/me/heartbeat', async (request, response) => {

@@ -19,6 +19,25 @@ describe('pairing', () => {
     expect(body).toMatchObject({ id: circle.deviceId, circleId: circle.id, pairingCode: null });
   });
 
+  it.each([
+    ['a space', code => ` ${code.slice(0, 3)} ${code.slice(3)} `],
+    ['a dash', code => `${code.slice(0, 3)}-${code.slice(3)}`],
+    ['full-width digits', code => code.replace(/\d/g, digit => '０１２３４５６７８９'[digit])],
+  ])('accepts a code typed with %s', async (_description, formatCode) => {
+    const { pairingCode } = await createTestDevice(app);
+    expect((await claimCode(formatCode(pairingCode))).status).toBe(201);
+  });
+
+  it('creates one circle when several accounts claim a code concurrently', async () => {
+    const { pairingCode } = await createTestDevice(app);
+    const accounts = await Promise.all(Array.from({ length: 4 }, () => createTestAccount(app)));
+    await Promise.all(
+      accounts.map(({ agent }) => agent.post('/circles').send({ pairingCode, seniorName: 'Rosa' }))
+    );
+    const responses = await Promise.all(accounts.map(({ agent }) => agent.get('/circles')));
+    expect(responses.flatMap(({ body }) => body.items)).toHaveLength(1);
+  });
+
   it('rejects a used code', async () => {
     const { pairingCode } = await createTestDevice(app);
     await claimCode(pairingCode);

@@ -31,9 +31,10 @@ function toHttpError(error: ExpressError): HttpError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: ExpressError, _request, response, next) => {
-    if (response.headersSent) return next(error);
     const { code, message, headers } = toHttpError(error);
     if (code === 'internal') logger.error({ err: error }, 'Request failed');
+    // Express would print the original error, whose message can contain query parameters.
+    if (response.headersSent) return next(new HttpError(code, message));
     const body: ErrorBody = { error: { code, message } };
     response.status(ERROR_STATUSES[code]).set(headers).json(body);
   };

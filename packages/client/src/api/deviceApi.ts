@@ -11,6 +11,7 @@ export interface DeviceApi {
   registerDevice(input: DeviceRegistrationInput): Promise<DeviceRegistration>;
   getDevice(): Promise<Device>;
   sendHeartbeat(heartbeat: Heartbeat): Promise<Device>;
+  unpairDevice(): Promise<void>;
 }
 
 export function createDeviceApi(http: HttpClient): DeviceApi {
@@ -18,5 +19,6 @@ export function createDeviceApi(http: HttpClient): DeviceApi {
     registerDevice: input => http.post('/devices', input),
     getDevice: () => http.get('/devices/me'),
     sendHeartbeat: heartbeat => http.post('/devices/me/heartbeat', heartbeat),
+    unpairDevice: () => http.delete('/devices/me'),
   };
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { createTextSchema } from '../api/fields';
+import { createTextSchema, normalizeCode, sixDigitCodeSchema } from '../api/fields';
 import { type Locale, localeSchema } from '../i18n/locale';
 
 export const MAX_NAME_LENGTH = 60;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
+export const ALPHANUMERIC_CODE_LENGTH = 8;
 
 export interface Account {
   id: string;
@@ -35,9 +36,27 @@ const emailSchema = z
   .toLowerCase()
   .pipe(z.email('must be an email address').max(254));
 
+// Keyboards encode the same visible password differently, as with a decomposed or full-width letter.
+const passwordSchema = z.string().normalize('NFKC').max(MAX_PASSWORD_LENGTH);
+const currentPasswordSchema = passwordSchema.min(1);
+const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
+
+/** The code of an invitation or a password reset. */
+export const alphanumericCodeSchema = z
+  .string()
+  .overwrite(normalizeCode)
+  .length(ALPHANUMERIC_CODE_LENGTH)
+  .regex(/^[A-Z\d]*$/, 'must contain only letters and digits');
+
+/** Splits `code` into two groups for reading: "K7QM-2XPD". */
+export function formatAlphanumericCode(code: string): string {
+  const groupLength = ALPHANUMERIC_CODE_LENGTH / 2;
+  return `${code.slice(0, groupLength)}-${code.slice(groupLength)}`;
+}
+
 export const signUpSchema = z.object({
   email: emailSchema,
-  password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
+  password: newPasswordSchema,
   displayName: personNameSchema,
   locale: localeSchema,
 });
@@ -45,8 +64,30 @@ export type SignUpInput = z.input<typeof signUpSchema>;
 
 export const loginSchema = z.object({
   email: emailSchema,
-  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+  password: currentPasswordSchema,
 });
 export type LoginInput = z.input<typeof loginSchema>;
 
 export const refreshSchema = z.object({ refreshToken: z.string().min(1) });
+
+export const emailVerificationSchema = z.object({ code: sixDigitCodeSchema });
+export type EmailVerificationInput = z.input<typeof emailVerificationSchema>;
+
+export const passwordResetRequestSchema = z.object({ email: emailSchema });
+export type PasswordResetRequestInput = z.input<typeof passwordResetRequestSchema>;
+
+export const passwordResetSchema = z.object({
+  email: emailSchema,
+  code: alphanumericCodeSchema,
+  password: newPasswordSchema,
+});
+export type PasswordResetInput = z.input<typeof passwordResetSchema>;
+
+export const accountUpdateSchema = z
+  .object({ displayName: personNameSchema, locale: localeSchema })
+  .partial()
+  .refine(update => Object.keys(update).length > 0, 'must contain displayName or locale');
+export type AccountUpdate = z.input<typeof accountUpdateSchema>;
+
+export const accountDeletionSchema = z.object({ password: currentPasswordSchema });
+export type AccountDeletionInput = z.input<typeof accountDeletionSchema>;

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
-import { personNameSchema } from '../accounts/account';
-import { normalizeCode, sixDigitCodeSchema } from '../api/fields';
+import { alphanumericCodeSchema, personNameSchema } from '../accounts/account';
+import { sixDigitCodeSchema } from '../api/fields';
 import type { Device } from '../devices/device';
 
-export const INVITATION_CODE_LENGTH = 8;
 export const INVITATION_LIFETIME_DAYS = 7;
 
 export interface Circle {
@@ -39,6 +38,10 @@ export interface Invitation {
   expiresAt: string;
 }
 
+export interface AcceptedInvitation extends Membership {
+  circle: CircleDetails;
+}
+
 export const circleCreationSchema = z.object({
   pairingCode: sixDigitCodeSchema,
   seniorName: personNameSchema,
@@ -48,13 +51,7 @@ export type CircleCreationInput = z.input<typeof circleCreationSchema>;
 export const deviceReplacementSchema = circleCreationSchema.pick({ pairingCode: true });
 export type DeviceReplacementInput = z.input<typeof deviceReplacementSchema>;
 
-export const membershipCreationSchema = z.object({
-  code: z
-    .string()
-    .overwrite(normalizeCode)
-    .length(INVITATION_CODE_LENGTH)
-    .regex(/^[A-Z\d]*$/, 'must contain only letters and digits'),
-});
+export const membershipCreationSchema = z.object({ code: alphanumericCodeSchema });
 export type MembershipCreationInput = z.input<typeof membershipCreationSchema>;
 
 export const membershipUpdateSchema = z.object({ seesConfirmations: z.boolean() });
@@ -62,4 +59,10 @@ export type MembershipUpdate = z.infer<typeof membershipUpdateSchema>;
 
 export interface CircleEvents {
   'circle:changed': (circle: CircleDetails) => void;
+}
+
+/** Returns who owns `circle` after its owner leaves. Without another member, it is deleted. */
+export function findNextOwner(circle: CircleDetails): Member | undefined {
+  const candidates = circle.members.filter(member => member.role !== 'owner');
+  return candidates.find(member => member.seesConfirmations) ?? candidates[0];
 }
