@@ -1,9 +1,12 @@
 import type { Router } from 'express';
 
 import { createAssistantRouter } from './assistant/assistantRoutes';
+import { createAccountRouter } from './auth/accountRoutes';
 import { createAuthRouter } from './auth/authRoutes';
+import { createEmailCodeRouter } from './auth/emailCodeRoutes';
 import { createCallRouter } from './calls/callRoutes';
 import { createCircleRouter } from './circles/circleRoutes';
+import { createMembershipRouter } from './circles/membershipRoutes';
 import type { ServerContext } from './context';
 import { createDeviceRouter } from './devices/deviceRoutes';
 import { createHistoryRouter } from './history/historyRoutes';
@@ -22,8 +25,11 @@ export function createRouters(context: ServerContext): Router[] {
   return [
     createHealthRouter(context),
     createAuthRouter(context),
+    createEmailCodeRouter(context),
+    createAccountRouter(context),
     createDeviceRouter(context),
     createCircleRouter(context),
+    createMembershipRouter(context),
     createReminderRouter(context),
     createOccurrenceRouter(context),
     createHistoryRouter(context),

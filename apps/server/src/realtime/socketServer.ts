@@ -6,6 +6,7 @@ import { Server, type Socket } from 'socket.io';
 import { authenticateToken, type Principal } from '../auth/principal';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/httpError';
+import { recheckHandshake } from './recheckHandshake';
 import { listRoomNames } from './rooms';
 
 const MAX_MESSAGE_BYTES = 64 * 1024;
@@ -39,4 +40,5 @@ export function acceptSocketConnections(context: ServerContext): void {
       next(new Error('internal'));
     }
   });
+  context.io.on('connection', socket => recheckHandshake(context, socket));
 }
