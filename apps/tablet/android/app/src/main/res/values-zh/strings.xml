@@ -1,0 +1,3 @@
+<resources>
+  <string name="alarm_channel_name">提醒</string>
+</resources>

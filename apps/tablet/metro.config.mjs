@@ -1,0 +1,3 @@
+import { createMetroConfig } from '../../metro.base.js';
+
+export default createMetroConfig(import.meta.dirname);
