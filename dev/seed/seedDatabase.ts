@@ -14,6 +14,7 @@ import {
   DEV_PASSWORD,
   DEV_SERVER_PORT,
 } from '../settings';
+import { seedTodos } from './seedTodos';
 
 const REMINDERS = [
   { title: 'Blood pressure pill', note: 'One white tablet, with water', times: ['08:00', '20:00'] },
@@ -53,4 +54,9 @@ export async function seedDatabase({ db }: ServerContext): Promise<void> {
 
   for (const reminder of REMINDERS)
     await api.reminders.createReminder(circleId, { ...reminder, days: WEEKDAYS });
+  await seedTodos(circleId, {
+    owner: api,
+    member: createDevApi(member.accessToken),
+    device: createDevApi(DEV_DEVICE_TOKEN),
+  });
 }

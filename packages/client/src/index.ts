@@ -12,3 +12,4 @@ export * from './storage/records';
 export * from './sync/connection';
 export * from './sync/outbox';
 export * from './sync/retryingTask';
+export * from './todos';

@@ -6,6 +6,7 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,7 @@ import { navigationMessages } from '../locales/navigationMessages';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
+import { TodosScreen } from '../screens/TodosScreen';
 import type { TabRoutes } from './routes';
 
 const TAB_BAR_HEIGHT = 60;
@@ -56,6 +58,11 @@ export function CircleTabs(): ReactElement {
         name="Reminders"
         component={RemindersScreen}
         options={createTabOptions(t('reminders'), Bell)}
+      />
+      <Tab.Screen
+        name="Todos"
+        component={TodosScreen}
+        options={createTabOptions(t('todos'), ListChecks)}
       />
       <Tab.Screen
         name="More"

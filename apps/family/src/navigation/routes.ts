@@ -8,6 +8,7 @@ import type {
 export type TabRoutes = {
   Today: undefined;
   Reminders: undefined;
+  Todos: undefined;
   More: undefined;
 };
 

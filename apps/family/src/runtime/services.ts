@@ -4,15 +4,18 @@ import {
   createConnection,
   type Credentials,
   startCallService,
+  type TodoService,
 } from '@kinbell/client';
 
 import { type CircleService, startCircleSync } from '../circles/circleSync';
 import { createEventTags, serverCache } from '../state/serverCache';
+import { startCircleTodos } from '../todos/startCircleTodos';
 import type { FamilyCore, SignedInCore } from './core';
 
 export interface FamilyServices extends SignedInCore {
   calls: CallService;
   circles: CircleService;
+  todos: TodoService;
 }
 
 /** Starts each feature of a signed-in app, then connects. */
@@ -42,11 +45,13 @@ export async function startServices(
 
   const calls = startCallService(core);
   const circles = startCircleSync(core);
+  const todos = await startCircleTodos(core);
 
   connection.open();
   return {
     ...core,
     calls,
     circles,
+    todos,
   };
 }

@@ -4,6 +4,7 @@ import {
   connectionSlice,
   createPersistence,
   type RuntimeScope,
+  todoSlice,
 } from '@kinbell/client';
 import { configureStore, type StateFromReducersMapObject, type Store } from '@reduxjs/toolkit';
 
@@ -17,6 +18,7 @@ const reducers = {
   circles: circleSlice.reducer,
   connection: connectionSlice.reducer,
   serverCache: serverCache.reducer,
+  todos: todoSlice.reducer,
 };
 
 export type FamilyState = StateFromReducersMapObject<typeof reducers>;
@@ -27,6 +29,7 @@ export async function openStore(scope: RuntimeScope, api: Api): Promise<FamilySt
   const reducer: typeof reducers = {
     ...reducers,
     circles: persistSlice(circleSlice),
+    todos: persistSlice(todoSlice, ['rejections']),
   };
   const store = configureStore({
     reducer,

@@ -2,10 +2,16 @@ import { useTheme } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TodoTile } from '../todos/TodoTile';
+
 /** In order: Photos, Videos, Music, Games, To-do. */
 export function HomeTiles(): ReactElement {
   const { metrics } = useTheme();
-  return <View style={[styles.tiles, { gap: metrics.gap }]}></View>;
+  return (
+    <View style={[styles.tiles, { gap: metrics.gap }]}>
+      <TodoTile />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

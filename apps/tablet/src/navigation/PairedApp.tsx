@@ -8,6 +8,7 @@ import { AlertOverlay } from '../alerts/AlertOverlay';
 import { DialogOverlay } from '../assistant/DialogOverlay';
 import { CallOverlay } from '../calls/CallOverlay';
 import { useTabletSelector } from '../state/hooks';
+import { DictationOverlay } from '../todos/DictationOverlay';
 import { TabletNavigator } from './TabletNavigator';
 
 /** The navigator, and above it the overlay of the current activity. */
@@ -20,6 +21,7 @@ export function PairedApp(): ReactElement {
       <View aria-hidden={isCovered} style={styles.navigator}>
         <TabletNavigator />
       </View>
+      <DictationOverlay />
       <DialogOverlay />
       <AlertOverlay />
       <CallOverlay />

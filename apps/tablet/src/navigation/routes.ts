@@ -4,6 +4,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 export type TabletRoutes = {
   Home: undefined;
   Today: undefined;
+  Todos: undefined;
   Setup: undefined;
 };
 

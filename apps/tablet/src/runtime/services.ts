@@ -1,4 +1,9 @@
-import { type CallService, connectionStatusChanged, createConnection } from '@kinbell/client';
+import {
+  type CallService,
+  connectionStatusChanged,
+  createConnection,
+  type TodoService,
+} from '@kinbell/client';
 
 import { type AlertActions, createAlertActions } from '../alerts/alertActions';
 import { startAlertController } from '../alerts/alertController';
@@ -11,6 +16,8 @@ import { startHeartbeat } from '../device/heartbeat';
 import type { Pairing } from '../pairing/pairing';
 import { type ReminderService, startReminders } from '../reminders/reminderService';
 import { type SetupService, startSetupChecks } from '../setup/setupChecks';
+import { type DictationActions, startDictationController } from '../todos/dictationController';
+import { startTabletTodos } from '../todos/startTabletTodos';
 import type { PairedCore, TabletCore } from './core';
 
 export interface TabletServices extends PairedCore {
@@ -18,6 +25,8 @@ export interface TabletServices extends PairedCore {
   alerts: AlertActions;
   calls: CallService;
   conversation: ConversationService;
+  todos: TodoService;
+  dictation: DictationActions;
   setup: SetupService;
 }
 
@@ -37,6 +46,8 @@ export async function startServices(
   const reminders = await startReminders(core);
   const alerts = createAlertActions(core, reminders);
   startAlertController(core, alerts);
+  const todos = await startTabletTodos(core);
+  const dictation = startDictationController(core, todos);
   const calls = startCallController(core);
   const callRequests = await openCallRequestSender(core);
   startSafetyController(core, callRequests);
@@ -51,6 +62,8 @@ export async function startServices(
     alerts,
     calls,
     conversation,
+    todos,
+    dictation,
     setup,
   };
 }

@@ -4,6 +4,7 @@ import {
   createPersistence,
   type Persistor,
   type RuntimeScope,
+  todoSlice,
 } from '@kinbell/client';
 import { configureStore, type StateFromReducersMapObject, type Store } from '@reduxjs/toolkit';
 
@@ -13,6 +14,7 @@ import { dialogSlice } from '../assistant/dialogSlice';
 import { circleSlice } from '../circle/circleSlice';
 import { deviceSlice } from '../device/deviceSlice';
 import { scheduleSlice } from '../reminders/scheduleSlice';
+import { dictationSlice } from '../todos/dictationSlice';
 import { voiceSlice } from '../voice/voiceSlice';
 
 const reducers = {
@@ -23,7 +25,9 @@ const reducers = {
   connection: connectionSlice.reducer,
   device: deviceSlice.reducer,
   dialog: dialogSlice.reducer,
+  dictation: dictationSlice.reducer,
   schedule: scheduleSlice.reducer,
+  todos: todoSlice.reducer,
   voice: voiceSlice.reducer,
 };
 
@@ -38,6 +42,7 @@ export async function openStore(
     ...reducers,
     circle: persistSlice(circleSlice),
     device: persistSlice(deviceSlice, ['settings']),
+    todos: persistSlice(todoSlice, ['rejections']),
   };
   const store = configureStore({
     reducer,

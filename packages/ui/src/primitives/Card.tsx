@@ -7,9 +7,10 @@ import { PRESSED_OPACITY } from '../theme/tokens';
 interface CardProps extends ViewProps {
   /** Makes the whole card a button. */
   onPress?(): void;
+  isDisabled?: boolean;
 }
 
-export function Card({ onPress, style, ...viewProps }: CardProps): ReactElement {
+export function Card({ onPress, isDisabled, style, ...viewProps }: CardProps): ReactElement {
   const { colors, metrics } = useTheme();
   const themeStyle = {
     backgroundColor: colors.surface,
@@ -22,6 +23,7 @@ export function Card({ onPress, style, ...viewProps }: CardProps): ReactElement 
   return (
     <Pressable
       role="button"
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
         themeStyle,
