@@ -2,6 +2,7 @@ import { useTheme } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GamesTile } from '../games/GamesTile';
 import { TodoTile } from '../todos/TodoTile';
 
 /** In order: Photos, Videos, Music, Games, To-do. */
@@ -9,6 +10,8 @@ export function HomeTiles(): ReactElement {
   const { metrics } = useTheme();
   return (
     <View style={[styles.tiles, { gap: metrics.gap }]}>
+      <GamesTile />
+
       <TodoTile />
     </View>
   );

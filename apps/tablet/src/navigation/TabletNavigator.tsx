@@ -5,6 +5,9 @@ import { HomeScreen } from '../screens/HomeScreen';
 import { SetupScreen } from '../screens/SetupScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { TodosScreen } from '../screens/TodosScreen';
+import { GamesScreen } from '../screens/GamesScreen';
+import { WordScrambleScreen } from '../screens/WordScrambleScreen';
+import { SlidingPuzzleScreen } from '../screens/SlidingPuzzleScreen';
 import type { TabletRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<TabletRoutes>();
@@ -16,6 +19,9 @@ export function TabletNavigator(): ReactElement {
       <Stack.Screen name="Today" component={TodayScreen} />
       <Stack.Screen name="Todos" component={TodosScreen} />
       <Stack.Screen name="Setup" component={SetupScreen} />
+      <Stack.Screen name="Games" component={GamesScreen} />
+      <Stack.Screen name="WordScramble" component={WordScrambleScreen} />
+      <Stack.Screen name="SlidingPuzzle" component={SlidingPuzzleScreen} />
     </Stack.Navigator>
   );
 }
