@@ -65,6 +65,7 @@ export class FakeCallMedia implements CallMedia {
   /** A pending promise reproduces an open permission dialog. */
   hasPermission: boolean | Promise<boolean> = true;
   isCaptureFailing = false;
+  isPeerCreationFailing = false;
   audioMode: CallAudioMode = 'off';
   openStreamCount = 0;
   /** The most recent connection. */
@@ -78,6 +79,7 @@ export class FakeCallMedia implements CallMedia {
     return {
       url,
       createPeerConnection: (iceServers: IceServer[], listener: PeerListener) => {
+        if (this.isPeerCreationFailing) throw new Error('iceServers contains a malformed URL');
         this.peer = new FakePeerConnection(url, iceServers, listener);
         return this.peer;
       },

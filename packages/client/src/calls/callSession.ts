@@ -146,15 +146,21 @@ export function createCallSession(dependencies: CallDependencies, call: CallIden
     }
   }
 
-  function openPeerConnection(stream: LocalStream): Negotiator {
-    const peer = stream.createPeerConnection(iceServers, {
-      onIceCandidate: sendSignal,
-      onRemoteStream: remoteStreamUrl => updateCall({ remoteStreamUrl }),
-      onStateChange: handlePeerState,
-    });
-    scope.onStop(() => peer.close());
-    callMedia.setAudioMode('speaker');
-    return createNegotiator(peer, sendSignal);
+  function openPeerConnection(stream: LocalStream): void {
+    try {
+      const peer = stream.createPeerConnection(iceServers, {
+        onIceCandidate: sendSignal,
+        onRemoteStream: remoteStreamUrl => updateCall({ remoteStreamUrl }),
+        onStateChange: handlePeerState,
+      });
+      scope.onStop(() => peer.close());
+      negotiator = createNegotiator(peer, sendSignal);
+      callMedia.setAudioMode('speaker');
+    } catch (error) {
+      // The RTCPeerConnection constructor throws for a malformed TURN URL.
+      logNegotiationError(error);
+      leaveCall('connectionLost');
+    }
   }
 
   return {
@@ -182,16 +188,16 @@ export function createCallSession(dependencies: CallDependencies, call: CallIden
       callMedia.setAudioMode('off');
       localStream = await openLocalStream();
       if (!localStream) return;
-      negotiator = openPeerConnection(localStream);
-      socket.emit('call:answer', { callId }, handleResponse);
+      openPeerConnection(localStream);
+      if (!hasEnded) socket.emit('call:answer', { callId }, handleResponse);
     },
     hangUp: () => leaveCall('hangUp'),
     handleAnswer(receivedIceServers) {
       if (hasEnded || !localStream) return;
       iceServers = receivedIceServers;
       startConnecting();
-      negotiator = openPeerConnection(localStream);
-      negotiator.sendOffer().catch(logNegotiationError);
+      openPeerConnection(localStream);
+      negotiator?.sendOffer().catch(logNegotiationError);
     },
     handleSignal(signal) {
       if (!hasEnded) negotiator?.applySignal(signal).catch(logNegotiationError);
