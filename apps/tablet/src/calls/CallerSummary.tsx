@@ -10,7 +10,7 @@ import { CallerPhoto } from './CallerPhoto';
 import { useCaller } from './useCaller';
 
 const PHOTO_SIZE = 300;
-const PHOTO_SIZE_BELOW_BANNER = 160;
+const PHOTO_SIZE_BELOW_BANNER = 120;
 
 interface CallerSummaryProps {
   call: CurrentCall;
@@ -31,8 +31,8 @@ export function CallerSummary({ call, message }: CallerSummaryProps): ReactEleme
       <View aria-live="polite" style={styles.text}>
         <AppText
           role="heading"
-          variant={hasBanner ? 'title' : 'display'}
-          numberOfLines={hasBanner ? 1 : 3}
+          variant={hasBanner ? 'heading' : 'display'}
+          numberOfLines={hasBanner && !isPortrait ? 1 : 3}
           isCentered={isPortrait}
         >
           {name}

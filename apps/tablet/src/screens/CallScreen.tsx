@@ -45,7 +45,7 @@ export function CallScreen({ call }: CallScreenProps): ReactElement {
           {localStreamUrl && <adapters.CallVideo streamUrl={localStreamUrl} isSelfView />}
         </View>
         <View style={[styles.controls, { gap: metrics.gap }]}>
-          <AppText role="heading" variant="heading" numberOfLines={2} isCentered>
+          <AppText role="heading" variant="caption" isBold numberOfLines={2} isCentered>
             {name}
           </AppText>
           <Button
@@ -65,7 +65,7 @@ export function CallScreen({ call }: CallScreenProps): ReactElement {
 const landscapeStyles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row' },
   remoteView: { flex: 1, overflow: 'hidden' },
-  panel: { justifyContent: 'space-between', width: 280 },
+  panel: { justifyContent: 'space-between', width: 300 },
   selfView: { flexShrink: 1, height: 210, overflow: 'hidden' },
   controls: { flexShrink: 0 },
 });
