@@ -63,6 +63,15 @@ describe('dashboard', () => {
     expect((await createAgent(server).get(new URL(uri).pathname).set(headers)).status).toBe(200);
   });
 
+  it('warns that the list may be outdated when a refetch fails', async () => {
+    const screen = await openDashboard();
+    await screen.findByText('Blood pressure pill');
+    phone.proxy.getFault = () => 'dropResponse';
+    await reportOccurrence(circle, occurrence, buildConfirmation('08:02'));
+
+    expect(await screen.findByText(/this may be out of date/)).toBeTruthy();
+  });
+
   it('opens a day of an earlier week', async () => {
     await reportOccurrence(circle, occurrence, buildConfirmation('08:02'));
     await server.advanceToTime('07:00', '2027-01-19');

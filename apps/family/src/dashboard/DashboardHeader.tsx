@@ -1,8 +1,9 @@
 import { AppText, PRESSED_OPACITY, useMessages, useTheme } from '@kinbell/ui';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { CallButton } from '../calls/CallButton';
 import { useCircle } from '../circles/CircleContext';
 import { dashboardMessages } from '../locales/dashboardMessages';
 import { useFamilyNavigation } from '../navigation/routes';
@@ -10,11 +11,7 @@ import { formatDayAndTime, formatTabletTime, preventLineBreaks } from '../time/t
 import { useTabletTime } from '../time/useTabletTime';
 import { hasRecentHeartbeat } from './tabletAdvice';
 
-interface DashboardHeaderProps {
-  action?: ReactNode;
-}
-
-export function DashboardHeader({ action }: DashboardHeaderProps): ReactElement {
+export function DashboardHeader(): ReactElement {
   const navigation = useFamilyNavigation();
   const { colors, metrics } = useTheme();
   const { seniorName } = useCircle();
@@ -37,7 +34,7 @@ export function DashboardHeader({ action }: DashboardHeaderProps): ReactElement 
           </AppText>
           <ChevronDown color={colors.text} size={metrics.iconSize} style={styles.chevron} />
         </Pressable>
-        {action}
+        <CallButton />
       </View>
       <TabletStatus />
     </View>

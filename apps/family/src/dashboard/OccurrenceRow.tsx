@@ -39,7 +39,12 @@ export function OccurrenceRow({ occurrence, tabletTime }: OccurrenceRowProps): R
   return (
     <Card style={styles.row}>
       <View accessible style={styles.summary}>
-        <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.time}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          style={[styles.time, tabletTime.locale === 'en' && styles.twelveHourTime]}
+        >
           {formatTabletTime(occurrence.dueAt, tabletTime)}
         </AppText>
         <View style={styles.details}>
@@ -60,6 +65,7 @@ export function OccurrenceRow({ occurrence, tabletTime }: OccurrenceRowProps): R
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', padding: 12 },
   summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 8 },
-  time: { flexShrink: 0, minWidth: 66 },
+  time: { flexShrink: 0, minWidth: 44 },
+  twelveHourTime: { minWidth: 64 },
   details: { flex: 1, gap: 4 },
 });

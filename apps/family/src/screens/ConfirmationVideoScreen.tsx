@@ -3,13 +3,14 @@ import {
   Button,
   Card,
   commonMessages,
+  DARK_COLORS,
   EmptyState,
   LoadingState,
   useMessages,
 } from '@kinbell/ui';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { loadVideoSource } from '../dashboard/loadVideoSource';
 import { Screen } from '../layout/Screen';
@@ -52,7 +53,9 @@ export function ConfirmationVideoScreen({ route }: ScreenProps<'ConfirmationVide
           </EmptyState>
         )}
         {typeof source === 'object' && (
-          <VideoPlayer source={source} onError={() => setSource('failed')} />
+          <View style={styles.letterbox}>
+            <VideoPlayer source={source} onError={() => setSource('failed')} />
+          </View>
         )}
       </Card>
     </Screen>
@@ -61,4 +64,5 @@ export function ConfirmationVideoScreen({ route }: ScreenProps<'ConfirmationVide
 
 const styles = StyleSheet.create({
   player: { flexGrow: 1, minHeight: 240, overflow: 'hidden', padding: 0 },
+  letterbox: { backgroundColor: DARK_COLORS.background, flex: 1 },
 });

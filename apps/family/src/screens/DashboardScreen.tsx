@@ -1,7 +1,10 @@
-import { AppText, Button, EmptyState, useMessages } from '@kinbell/ui';
+import { selectIsOffline } from '@kinbell/client';
+import { AppText, Banner, Button, EmptyState, useMessages } from '@kinbell/ui';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sun from 'lucide-react-native/icons/sun';
 import { type ReactElement, useState } from 'react';
 
+import { MissedCalls } from '../calls/MissedCalls';
 import { useCircle, useMembership } from '../circles/CircleContext';
 import { AdviceBanners } from '../dashboard/AdviceBanners';
 import { DashboardHeader } from '../dashboard/DashboardHeader';
@@ -17,6 +20,7 @@ import { Screen } from '../layout/Screen';
 import { ScreenList } from '../layout/ScreenList';
 import { dashboardMessages } from '../locales/dashboardMessages';
 import { useFamilyNavigation } from '../navigation/routes';
+import { useFamilySelector } from '../state/hooks';
 import { useTabletTime } from '../time/useTabletTime';
 
 export function DashboardScreen(): ReactElement {
@@ -25,15 +29,19 @@ export function DashboardScreen(): ReactElement {
   const { seesConfirmations } = useMembership();
   const tabletTime = useTabletTime();
   const t = useMessages(dashboardMessages);
+  const isOffline = useFamilySelector(selectIsOffline);
   const [isExpanded, setIsExpanded] = useState(false);
   const query = useTodayOccurrences();
   const occurrences = query.currentData?.items ?? [];
   const nearestOccurrences = listNearestOccurrences(occurrences, tabletTime.nowMs);
+  const hasRefetchFailed = !isOffline && Boolean(query.error && query.currentData);
 
   const listHeader = (
     <>
+      {hasRefetchFailed && <Banner tone="warning" icon={CloudOff} message={t('refetchFailed')} />}
       {seesConfirmations && <MissedBanners />}
       <AdviceBanners />
+      <MissedCalls />
       {seesConfirmations ? (
         <DayHeading title={t('today')} occurrences={occurrences} />
       ) : (

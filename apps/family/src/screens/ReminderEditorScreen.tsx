@@ -1,4 +1,5 @@
-import { Button, commonMessages, useMessages } from '@kinbell/ui';
+import { Banner, Button, commonMessages, useMessages } from '@kinbell/ui';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
 import { ErrorBanner } from '../forms/ErrorBanner';
@@ -15,6 +16,7 @@ import { DeleteReminderButton } from '../reminders/DeleteReminderButton';
 import { NextRingBanner } from '../reminders/NextRingBanner';
 import { TimesField } from '../reminders/TimesField';
 import { useReminderForm } from '../reminders/useReminderForm';
+import { useSchedulePreview } from '../reminders/useSchedulePreview';
 import { useTimezoneHint } from '../reminders/useTimezoneHint';
 
 export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): ReactElement {
@@ -26,6 +28,8 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
     closeScreen()
   );
   const { discardDialog, closeScreen } = useDiscardGuard(form.isDirty);
+  const preview = useSchedulePreview(baseReminder, form.values);
+  const isPaused = !form.values.active;
 
   return (
     <Screen
@@ -39,11 +43,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
       }
       footer={
         <>
-          {form.errorCode ? (
-            <ErrorBanner errorCode={form.errorCode} />
-          ) : (
-            <NextRingBanner baseReminder={baseReminder} values={form.values} />
-          )}
+          <ErrorBanner errorCode={form.errorCode} />
           <Button label={tCommon('save')} isBusy={form.isSubmitting} onPress={form.submitForm} />
         </>
       }
@@ -60,15 +60,19 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
         {...form.getFieldProps('note')}
       />
       <TimesField hint={timezoneHint} {...form.getFieldProps('times')} />
+      {!isPaused && preview?.startsTomorrow && (
+        <Banner tone="warning" icon={Clock} message={t('startsTomorrow')} />
+      )}
       <WeekdaysField label={t('days')} {...form.getFieldProps('days')} />
       <SwitchField label={t('requireVideo')} {...form.getFieldProps('requireVideo')} />
       {(reminder ?? baseReminder) && (
         <SwitchField
           label={t('pause')}
-          value={!form.values.active}
-          onChange={isPaused => form.getFieldProps('active').onChange(!isPaused)}
+          value={isPaused}
+          onChange={value => form.getFieldProps('active').onChange(!value)}
         />
       )}
+      <NextRingBanner isPaused={isPaused} nextRingMs={preview?.nextRingMs ?? null} />
       {conflict && <ConflictDialog conflict={conflict} onClose={dismissConflict} />}
       {discardDialog}
     </Screen>
