@@ -10,7 +10,7 @@ interface BannerProps {
   tone: Tone;
   icon: LucideIcon;
   title?: string;
-  message: string;
+  message: ReactNode;
   children?: ReactNode;
 }
 
