@@ -45,8 +45,9 @@ export async function composeOccurrenceNotification(
   const omittedCount = updates.length - lines.length;
   if (omittedCount > 0) lines.push(t('omittedOccurrences', { total: omittedCount }));
 
+  // A revision above 0 stems from an undone confirmation, which family must always hear of.
   const isCausedByOutage = updates.every(
-    ({ occurrence }) => occurrence.missedReason === 'deviceOffline'
+    ({ occurrence }) => occurrence.missedReason === 'deviceOffline' && occurrence.revision === 0
   );
   return {
     title: t(state === 'missed' ? 'missedTitle' : 'correctionTitle', {

@@ -1,5 +1,5 @@
 import { toInstant } from '@kinbell/domain';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import {
   createTestCircle,
@@ -10,6 +10,7 @@ import {
 } from '../../../../test/fixtures/circles';
 import { parseTime } from '../../../../test/fixtures/reminders';
 import { connectTestSocket } from '../../../../test/fixtures/sockets';
+import { buildMp4 } from '../../../../test/fixtures/videos';
 import { setUpTestApp } from '../../../../test/support/setUpTestApp';
 
 const CONFIRMATION = {
@@ -30,6 +31,11 @@ beforeEach(async () => {
 
 function deleteReminder() {
   return circle.owner.agent.delete(`${circle.path}/reminders/${reminder.id}`).expect(204);
+}
+
+async function uploadVideo({ id, device }) {
+  const request = device.agent.post('/media').field('circleId', id);
+  return (await request.attach('file', buildMp4(), 'video.mp4').expect(201)).body.path;
 }
 
 describe('PUT /circles/:circleId/occurrences/:id', () => {
@@ -55,6 +61,25 @@ describe('PUT /circles/:circleId/occurrences/:id', () => {
     await updateTestReminder(circle, reminder, { active: false });
     await reportOccurrence(circle, occurrence, { state: 'ringing' }).expect(200);
     expect(await listTestOccurrences(circle)).toEqual([]);
+  });
+
+  it('stores a confirmation with one query after authentication', async () => {
+    const handleAcquire = vi.fn();
+    app.context.pool.on('acquire', handleAcquire);
+    await reportOccurrence(circle, occurrence, CONFIRMATION).expect(200);
+    expect(handleAcquire).toHaveBeenCalledTimes(2);
+  });
+
+  it("stores the videoPath of the circle's own video", async () => {
+    const videoPath = await uploadVideo(circle);
+    await reportOccurrence(circle, occurrence, { ...CONFIRMATION, videoPath });
+    expect(await listTestOccurrences(circle)).toMatchObject([{ videoPath }]);
+  });
+
+  it("returns 400 for the videoPath of another circle's video", async () => {
+    const videoPath = await uploadVideo(await createTestCircle(app));
+    const request = reportOccurrence(circle, occurrence, { ...CONFIRMATION, videoPath });
+    expect((await request.expect(400)).body.error.message).toMatch(/^videoPath: /);
   });
 
   it('returns 400 for state done without confirmedBy', async () => {
