@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { FamilyApp } from './src/FamilyApp';
+import { createLocalNotifications } from './src/native/adapters/localNotifications';
 import { TimePicker } from './src/native/adapters/TimePicker';
 import { VideoPlayer } from './src/native/adapters/VideoPlayer';
 import type { FamilyAdapters } from './src/native/familyAdapters';
@@ -15,6 +16,7 @@ const adapters: FamilyAdapters = {
   ...platform,
   callMedia,
   CallVideo,
+  localNotifications: createLocalNotifications(platform.logError),
   TimePicker,
   VideoPlayer,
 };

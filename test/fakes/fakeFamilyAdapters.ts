@@ -5,6 +5,7 @@ import type { TimePickerProps } from '../../apps/family/src/native/timePicker';
 import type { VideoPlayerProps } from '../../apps/family/src/native/videoPlayer';
 import type { FakeClock } from '../../dev/fakes/fakeClock';
 import { FakeCallMedia } from './fakeCallMedia';
+import { FakeLocalNotifications } from './fakeLocalNotifications';
 import { createFakePlatformAdapters } from './fakePlatform';
 import { createFakeView } from './fakeView';
 
@@ -13,6 +14,7 @@ export function createFakeFamilyAdapters(serverUrl: string, clock: FakeClock) {
     ...createFakePlatformAdapters(serverUrl, clock),
     callMedia: new FakeCallMedia(),
     CallVideo: createFakeView<CallVideoProps>('callVideo'),
+    localNotifications: new FakeLocalNotifications(),
     TimePicker: createFakeView<TimePickerProps>('timePicker'),
     VideoPlayer: createFakeView<VideoPlayerProps>('videoPlayer'),
   } satisfies FamilyAdapters;

@@ -1,6 +1,7 @@
 import type { CallMedia } from '@kinbell/domain';
 import type { CallVideo, PlatformAdapters } from '@kinbell/native';
 
+import type { LocalNotifications } from './localNotifications';
 import type { TimePicker } from './timePicker';
 import type { VideoPlayer } from './videoPlayer';
 
@@ -8,6 +9,7 @@ import type { VideoPlayer } from './videoPlayer';
 export interface FamilyAdapters extends PlatformAdapters {
   callMedia: CallMedia;
   CallVideo: CallVideo;
+  localNotifications: LocalNotifications;
   TimePicker: TimePicker;
   VideoPlayer: VideoPlayer;
 }

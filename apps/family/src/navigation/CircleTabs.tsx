@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigationMessages } from '../locales/navigationMessages';
+import { useNotificationNavigation } from '../notifications/useNotificationNavigation';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
@@ -34,6 +35,7 @@ export function CircleTabs(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const t = useMessages(navigationMessages);
+  useNotificationNavigation();
   return (
     <Tab.Navigator
       screenOptions={{

@@ -8,6 +8,7 @@ import {
 } from '@kinbell/client';
 
 import { type CircleService, startCircleSync } from '../circles/circleSync';
+import { startNotifications } from '../notifications/notificationService';
 import { createEventTags, serverCache } from '../state/serverCache';
 import { startCircleTodos } from '../todos/startCircleTodos';
 import type { FamilyCore, SignedInCore } from './core';
@@ -46,6 +47,7 @@ export async function startServices(
   const calls = startCallService(core);
   const circles = startCircleSync(core);
   const todos = await startCircleTodos(core);
+  startNotifications(core);
 
   connection.open();
   return {
