@@ -10,7 +10,6 @@ import { limitFailures, type RateLimitKeys } from '../http/rateLimits';
 import { emitCircleChanged } from './circleEvents';
 import { createCircle } from './circleMutations';
 import { getCircleDetails, listCircleDetails } from './circleQueries';
-import { createMembershipRouter } from './membershipRoutes';
 
 function getPairingLimitKeys(request: Request, accountId: string): RateLimitKeys {
   return { pairingByAccount: accountId, pairingByAddress: getClientAddress(request) };
@@ -48,8 +47,6 @@ export function createCircleRouter(context: ServerContext): Router {
     );
     response.json(await emitCircleChanged(context, circleId));
   });
-
-  router.use(createMembershipRouter(context));
 
   return router;
 }
