@@ -4,18 +4,30 @@ import {
   formatTime,
   getLocalDate,
   MINUTE_MS,
+  SECOND_MS,
 } from '@kinbell/domain';
-import { AppText, useCurrentTime, useLocale, useMessages, useTheme } from '@kinbell/ui';
+import {
+  AppText,
+  PRESSED_OPACITY,
+  useCurrentTime,
+  useLocale,
+  useMessages,
+  useTheme,
+} from '@kinbell/ui';
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { selectSeniorName } from '../circle/circleSlice';
 import { selectTimezone } from '../device/deviceSlice';
 import { useLayout } from '../layout/useLayout';
 import { homeMessages } from '../locales/homeMessages';
+import { settingsMessages } from '../locales/settingsMessages';
+import { useTabletNavigation } from '../navigation/routes';
 import { FinishSetupButton } from '../setup/FinishSetupButton';
 import { useCore, useTabletSelector } from '../state/hooks';
+
+const SETTINGS_PRESS_DURATION_MS = 3 * SECOND_MS;
 
 function getGreetingKey(hour: number): 'goodMorning' | 'goodAfternoon' | 'goodEvening' {
   if (hour >= 5 && hour < 12) return 'goodMorning';
@@ -45,14 +57,40 @@ export function HomeHeader(): ReactElement {
           </AppText>
         </View>
         {!isPortrait && <FinishSetupButton />}
-        <AppText variant="title">{formatTime(nowMs, timezone, locale)}</AppText>
+        <ClockButton time={formatTime(nowMs, timezone, locale)} />
       </View>
       {isPortrait && <FinishSetupButton />}
     </>
   );
 }
 
+/** Only a long press opens Settings, so that an accidental touch changes nothing. */
+function ClockButton({ time }: { time: string }): ReactElement {
+  const navigation = useTabletNavigation();
+  const { metrics } = useTheme();
+  const t = useMessages(settingsMessages);
+  const openSettings = (): void => navigation.navigate('Settings');
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('clockLabel', { time })}
+      accessibilityActions={[{ name: 'longpress', label: t('title') }]}
+      onAccessibilityAction={openSettings}
+      delayLongPress={SETTINGS_PRESS_DURATION_MS}
+      onLongPress={openSettings}
+      style={({ pressed }) => [
+        styles.clock,
+        { minHeight: metrics.touchTarget, opacity: pressed ? PRESSED_OPACITY : 1 },
+      ]}
+    >
+      <AppText variant="title">{time}</AppText>
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
   greeting: { flex: 1 },
+  // The negative margin keeps the touch target from making the header taller.
+  clock: { justifyContent: 'center', marginVertical: -8 },
 });
