@@ -3,6 +3,7 @@ import type { Account, AuthResult, AuthTokens } from '@kinbell/domain';
 
 import type { FamilyAdapters } from '../native/familyAdapters';
 import type { FamilyCore } from '../runtime/core';
+import { accountChanged } from './accountSlice';
 
 /** The account that owns everything else in storage. */
 const ACCOUNT_KEY = 'account';
@@ -30,4 +31,27 @@ export function startSession(
     await keychain.writeSecret(JSON.stringify(tokens));
     await storage.multiSet([encodeRecord(ACCOUNT_KEY, account)]);
   });
+}
+
+export async function saveAccount({ storage, store }: FamilyCore, account: Account): Promise<void> {
+  store.dispatch(accountChanged(account));
+  await storage.multiSet([encodeRecord(ACCOUNT_KEY, account)]);
+}
+
+/** Deletes the tokens, cache and outboxes from this phone and returns to the sign-in screen. */
+export function eraseSession({ adapters, restartRuntime }: FamilyCore): void {
+  restartRuntime(async () => {
+    await clearStorage(adapters.storage);
+    await adapters.keychain.deleteSecret();
+  });
+}
+
+/** Does not wait for the server. If that is unreachable, the unused session expires there. */
+export async function signOut(core: FamilyCore): Promise<void> {
+  const session = await readSession(core.adapters);
+  eraseSession(core);
+  if (!session) return;
+  core.api.auth
+    .logOut(session.tokens.refreshToken)
+    .catch(error => core.adapters.logError('Revoking the session failed', error));
 }

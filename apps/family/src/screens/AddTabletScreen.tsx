@@ -2,7 +2,8 @@ import { circleCreationSchema } from '@kinbell/domain';
 import { AppText, Button, useMessages } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 
-import { circleOpened } from '../circles/circleSlice';
+import { PairingCodeField } from '../circles/PairingCodeField';
+import { useOpenCircle } from '../circles/useOpenCircle';
 import { ErrorBanner } from '../forms/ErrorBanner';
 import { TextField } from '../forms/TextField';
 import { useForm } from '../forms/useForm';
@@ -12,16 +13,14 @@ import { circleMessages } from '../locales/circleMessages';
 import { useServices } from '../state/hooks';
 
 export function AddTabletScreen(): ReactElement {
-  const { api, circles, store } = useServices();
+  const { api } = useServices();
+  const openCircle = useOpenCircle();
   const t = useMessages(circleMessages);
   const form = useForm({
     schema: circleCreationSchema,
     initialValues: { pairingCode: '', seniorName: '' },
     fieldMessages: { pairingCode: t('pairingCodeInvalid'), seniorName: t('seniorNameInvalid') },
-    async onSubmit(input) {
-      store.dispatch(circleOpened(await api.circles.createCircle(input)));
-      void circles.syncCircles();
-    },
+    onSubmit: async input => openCircle(await api.circles.createCircle(input)),
   });
 
   return (
@@ -30,12 +29,7 @@ export function AddTabletScreen(): ReactElement {
       footer={<Button label={t('connect')} isBusy={form.isSubmitting} onPress={form.submitForm} />}
     >
       <AppText color="textMuted">{t('pairingInstruction')}</AppText>
-      <TextField
-        label={t('pairingCode')}
-        inputMode="numeric"
-        autoFocus
-        {...form.getFieldProps('pairingCode')}
-      />
+      <PairingCodeField {...form.getFieldProps('pairingCode')} />
       <TextField
         label={t('seniorName')}
         hint={t('seniorNameHint')}

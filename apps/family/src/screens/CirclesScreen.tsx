@@ -1,43 +1,64 @@
 import { selectIsOffline } from '@kinbell/client';
-import { type CircleDetails, formatList } from '@kinbell/domain';
-import { Button, EmptyState, useLocale, useMessages } from '@kinbell/ui';
+import { formatList } from '@kinbell/domain';
+import { Button, EmptyState, IconButton, useLocale, useMessages } from '@kinbell/ui';
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import Plus from 'lucide-react-native/icons/plus';
 import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactElement } from 'react';
 
-import { circleOpened, selectCircles } from '../circles/circleSlice';
+import { selectCircles } from '../circles/circleSlice';
+import { useOpenCircle } from '../circles/useOpenCircle';
 import { MenuRow } from '../layout/MenuRow';
 import { QueryContent } from '../layout/QueryContent';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import { accountMessages } from '../locales/accountMessages';
 import { circleMessages } from '../locales/circleMessages';
+import { memberMessages } from '../locales/memberMessages';
 import { useFamilyNavigation } from '../navigation/routes';
 import { useFamilySelector, useServices } from '../state/hooks';
 
 export function CirclesScreen(): ReactElement {
   const navigation = useFamilyNavigation();
-  const { circles, store } = useServices();
+  const { circles } = useServices();
+  const openCircle = useOpenCircle();
   const locale = useLocale();
   const t = useMessages(circleMessages);
+  const tAccount = useMessages(accountMessages);
+  const tMember = useMessages(memberMessages);
   const currentData = useFamilySelector(selectCircles) ?? undefined;
   const error = useFamilySelector(selectIsOffline) ? 'network' : undefined;
-
-  function openCircle(circle: CircleDetails): void {
-    navigation.popToTop();
-    store.dispatch(circleOpened(circle));
-  }
 
   return (
     <Screen
       hasPullToRefresh
-      header={<ScreenHeader title={t('listTitle')} />}
+      header={
+        <ScreenHeader
+          title={t('listTitle')}
+          action={
+            <IconButton
+              icon={CircleUser}
+              color="primary"
+              accessibilityLabel={tAccount('title')}
+              onPress={() => navigation.navigate('Account')}
+            />
+          }
+        />
+      }
       footer={
         currentData && (
-          <Button
-            icon={Plus}
-            label={t('addTablet')}
-            onPress={() => navigation.navigate('AddTablet')}
-          />
+          <>
+            <Button
+              icon={Plus}
+              label={t('addTablet')}
+              onPress={() => navigation.navigate('AddTablet')}
+            />
+            <Button
+              variant="outlined"
+              label={tMember('joinTitle')}
+              onPress={() => navigation.navigate('JoinCircle')}
+            />
+          </>
         )
       }
     >

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmailField } from '../account/EmailField';
+import { PasswordField } from '../account/PasswordField';
 import { startSession } from '../account/session';
 import { ErrorBanner } from '../forms/ErrorBanner';
-import { TextField } from '../forms/TextField';
 import { useForm } from '../forms/useForm';
 import { Screen } from '../layout/Screen';
 import { authMessages } from '../locales/authMessages';
@@ -40,20 +40,18 @@ export function SignInScreen(): ReactElement {
         </AppText>
       </View>
       <EmailField {...form.getFieldProps('email')} />
-      <TextField
-        label={t('password')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
-        onSubmitEditing={form.submitForm}
-        {...form.getFieldProps('password')}
-      />
+      <PasswordField onSubmitEditing={form.submitForm} {...form.getFieldProps('password')} />
       <ErrorBanner errorCode={form.errorCode} />
       <Button label={t('signIn')} isBusy={form.isSubmitting} onPress={form.submitForm} />
       <Button
-        variant="text"
+        variant="outlined"
         label={t('createAccount')}
         onPress={() => navigation.navigate('SignUp')}
+      />
+      <Button
+        variant="text"
+        label={t('forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
       />
     </Screen>
   );

@@ -3,9 +3,10 @@ import { Button, useLocale, useMessages } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 
 import { EmailField } from '../account/EmailField';
+import { NameField } from '../account/NameField';
+import { PasswordField } from '../account/PasswordField';
 import { startSession } from '../account/session';
 import { ErrorBanner } from '../forms/ErrorBanner';
-import { TextField } from '../forms/TextField';
 import { useForm } from '../forms/useForm';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -34,23 +35,9 @@ export function SignUpScreen(): ReactElement {
         <Button label={t('createAccount')} isBusy={form.isSubmitting} onPress={form.submitForm} />
       }
     >
-      <TextField
-        label={t('name')}
-        hint={t('nameHint')}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        {...form.getFieldProps('displayName')}
-      />
+      <NameField {...form.getFieldProps('displayName')} />
       <EmailField {...form.getFieldProps('email')} />
-      <TextField
-        label={t('password')}
-        hint={t('passwordRule')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="new-password"
-        onSubmitEditing={form.submitForm}
-        {...form.getFieldProps('password')}
-      />
+      <PasswordField isNew onSubmitEditing={form.submitForm} {...form.getFieldProps('password')} />
       <ErrorBanner errorCode={form.errorCode} />
     </Screen>
   );

@@ -1,0 +1,103 @@
+import { defineMessages } from '@kinbell/domain';
+
+export const memberMessages = defineMessages({
+  en: {
+    title: 'Members',
+    confirmationsHint:
+      'People who see confirmations know which reminders {{name}} has done, can watch the videos and are told about missed ones.',
+    emptyTitle: "It's only you so far",
+    emptyHint: 'Invite family and friends to call {{name}} and help with reminders.',
+    owner: 'You · Owner',
+    seesConfirmations: 'Sees confirmations',
+    memberSeesConfirmations: '{{name}} sees confirmations',
+    removeMember: 'Remove {{name}}',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage: 'They lose access right away and need a new invitation to come back.',
+    remove: 'Remove',
+    invite: 'Invite someone',
+    invitationCode: 'Invitation code',
+    invitationHint: 'It works for one person, for {{dayCount}} days.',
+    invitationText:
+      "Join {{name}}'s circle. Open the Kinbell Family app, choose “Join with a code” and enter this within {{dayCount}} days: {{code}}",
+    share: 'Share',
+    joinTitle: 'Join with a code',
+    joinInstruction:
+      'Ask the person who set up the tablet to invite you from their Members screen.',
+    invitationCodeInvalid: 'Enter the 8 letters and digits from your invitation.',
+    join: 'Join',
+    leaveCircle: 'Leave this circle',
+    leaveTitle: "Leave {{name}}'s circle?",
+    leave: 'Leave',
+    leaveAndDelete: 'Leave and delete the circle',
+    memberDeparture: 'The circle carries on without you. You need a new invitation to come back.',
+    ownerDeparture:
+      '{{name}} becomes the owner and sees confirmations. The tablet and its reminders keep working.',
+    circleDeletion:
+      "You're the only member, so the circle is deleted with its reminders, history and photos. The tablet is unpaired and stops ringing.",
+  },
+  es: {
+    title: 'Miembros',
+    confirmationsHint:
+      'Quien ve las confirmaciones sabe qué recordatorios cumplió {{name}}, puede ver los vídeos y recibe un aviso si falta alguno.',
+    emptyTitle: 'Por ahora solo estás tú',
+    emptyHint: 'Invita a familiares y amigos a llamar a {{name}} y ayudar con los recordatorios.',
+    owner: 'Tú · Administras',
+    seesConfirmations: 'Ve las confirmaciones',
+    memberSeesConfirmations: '{{name}} ve las confirmaciones',
+    removeMember: 'Quitar a {{name}}',
+    removeTitle: '¿Quitar a {{name}}?',
+    removeMessage: 'Perderá el acceso de inmediato y necesitará otra invitación para volver.',
+    remove: 'Quitar',
+    invite: 'Invitar a alguien',
+    invitationCode: 'Código de invitación',
+    invitationHint: 'Sirve para una persona durante {{dayCount}} días.',
+    invitationText:
+      'Únete al círculo de {{name}}. Abre la aplicación Kinbell Family, elige «Unirse con un código» y escribe esto antes de {{dayCount}} días: {{code}}',
+    share: 'Compartir',
+    joinTitle: 'Unirse con un código',
+    joinInstruction: 'Pide a quien preparó la tableta que te invite desde su pantalla Miembros.',
+    invitationCodeInvalid: 'Escribe las 8 letras y cifras de tu invitación.',
+    join: 'Unirse',
+    leaveCircle: 'Salir de este círculo',
+    leaveTitle: '¿Salir del círculo de {{name}}?',
+    leave: 'Salir',
+    leaveAndDelete: 'Salir y eliminar el círculo',
+    memberDeparture: 'El círculo sigue sin ti. Necesitarás otra invitación para volver.',
+    ownerDeparture:
+      '{{name}} pasa a administrar el círculo y a ver las confirmaciones. La tableta y sus recordatorios siguen funcionando.',
+    circleDeletion:
+      'No hay más miembros, así que el círculo se elimina con sus recordatorios, historial y fotos. La tableta se desvincula y deja de sonar.',
+  },
+  zh: {
+    title: '成员',
+    confirmationsHint:
+      '能查看确认情况的人可以知道{{name}}完成了哪些提醒、观看视频，并在提醒被错过时收到通知。',
+    emptyTitle: '目前只有你一个人',
+    emptyHint: '邀请家人和朋友给{{name}}打电话，一起帮忙设置提醒。',
+    owner: '你 · 管理员',
+    seesConfirmations: '能查看确认情况',
+    memberSeesConfirmations: '{{name}}能查看确认情况',
+    removeMember: '移除{{name}}',
+    removeTitle: '要移除{{name}}吗？',
+    removeMessage: '对方会立即失去访问权限，需要新的邀请才能再加入。',
+    remove: '移除',
+    invite: '邀请成员',
+    invitationCode: '邀请码',
+    invitationHint: '仅限一人使用，{{dayCount}}天内有效。',
+    invitationText:
+      '邀请你加入{{name}}的关爱圈。请在{{dayCount}}天内打开 Kinbell Family，选择“用邀请码加入”并输入：{{code}}',
+    share: '分享',
+    joinTitle: '用邀请码加入',
+    joinInstruction: '请设置平板的人在“成员”页面邀请你。',
+    invitationCodeInvalid: '请输入邀请中的8位字母和数字。',
+    join: '加入',
+    leaveCircle: '退出这个关爱圈',
+    leaveTitle: '要退出{{name}}的关爱圈吗？',
+    leave: '退出',
+    leaveAndDelete: '退出并删除关爱圈',
+    memberDeparture: '关爱圈会继续保留。你需要新的邀请才能再加入。',
+    ownerDeparture: '{{name}}将成为管理员，并能查看确认情况。平板和提醒照常工作。',
+    circleDeletion:
+      '你是唯一的成员，所以关爱圈及其提醒、记录和照片都会被删除。平板会解除配对，不再响起提醒。',
+  },
+});
