@@ -6,6 +6,7 @@ import { createElement } from 'react';
 
 import { FamilyApp } from './src/FamilyApp';
 import { createLocalNotifications } from './src/native/adapters/localNotifications';
+import { shareSheet } from './src/native/adapters/shareSheet';
 import { TimePicker } from './src/native/adapters/TimePicker';
 import { VideoPlayer } from './src/native/adapters/VideoPlayer';
 import type { FamilyAdapters } from './src/native/familyAdapters';
@@ -17,6 +18,7 @@ const adapters: FamilyAdapters = {
   callMedia,
   CallVideo,
   localNotifications: createLocalNotifications(platform.logError),
+  shareSheet,
   TimePicker,
   VideoPlayer,
 };

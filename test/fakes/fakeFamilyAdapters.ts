@@ -7,6 +7,7 @@ import type { FakeClock } from '../../dev/fakes/fakeClock';
 import { FakeCallMedia } from './fakeCallMedia';
 import { FakeLocalNotifications } from './fakeLocalNotifications';
 import { createFakePlatformAdapters } from './fakePlatform';
+import { FakeShareSheet } from './fakeShareSheet';
 import { createFakeView } from './fakeView';
 
 export function createFakeFamilyAdapters(serverUrl: string, clock: FakeClock) {
@@ -15,6 +16,7 @@ export function createFakeFamilyAdapters(serverUrl: string, clock: FakeClock) {
     callMedia: new FakeCallMedia(),
     CallVideo: createFakeView<CallVideoProps>('callVideo'),
     localNotifications: new FakeLocalNotifications(),
+    shareSheet: new FakeShareSheet(),
     TimePicker: createFakeView<TimePickerProps>('timePicker'),
     VideoPlayer: createFakeView<VideoPlayerProps>('videoPlayer'),
   } satisfies FamilyAdapters;

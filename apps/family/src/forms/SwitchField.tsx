@@ -6,16 +6,23 @@ import type { FieldProps } from './useForm';
 
 interface SwitchFieldProps extends FieldProps<boolean> {
   label: string;
+  accessibilityLabel?: string;
   hint?: string;
 }
 
 /** The whole row toggles, because the platform switch alone is smaller than a touch target. */
-export function SwitchField({ label, hint, value, onChange }: SwitchFieldProps): ReactElement {
+export function SwitchField({
+  label,
+  accessibilityLabel = label,
+  hint,
+  value,
+  onChange,
+}: SwitchFieldProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Card
       role="switch"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={styles.row}

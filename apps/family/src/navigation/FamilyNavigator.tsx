@@ -6,13 +6,21 @@ import type { ReactElement } from 'react';
 import { selectAccount } from '../account/accountSlice';
 import { CircleContext } from '../circles/CircleContext';
 import { selectCurrentCircle } from '../circles/circleSlice';
+import { AccountScreen } from '../screens/AccountScreen';
 import { AddTabletScreen } from '../screens/AddTabletScreen';
 import { CirclesScreen } from '../screens/CirclesScreen';
 import { ConfirmationVideoScreen } from '../screens/ConfirmationVideoScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
+import { JoinCircleScreen } from '../screens/JoinCircleScreen';
+import { MembersScreen } from '../screens/MembersScreen';
 import { ReminderEditorScreen } from '../screens/ReminderEditorScreen';
+import { ReplaceTabletScreen } from '../screens/ReplaceTabletScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
+import { VerifyEmailScreen } from '../screens/VerifyEmailScreen';
 import { useFamilySelector } from '../state/hooks';
 import { CircleTabs } from './CircleTabs';
 import type { FamilyRoutes } from './routes';
@@ -43,15 +51,29 @@ export function FamilyNavigator(): ReactElement {
               <Stack.Screen name="ConfirmationVideo" component={ConfirmationVideoScreen} />
             </>
           )}
+          {membership?.role === 'owner' && (
+            <>
+              <Stack.Screen name="Members" component={MembersScreen} />
+              <Stack.Screen name="ReplaceTablet" component={ReplaceTabletScreen} />
+            </>
+          )}
           {account ? (
             <>
               <Stack.Screen name="Circles" component={CirclesScreen} />
               <Stack.Screen name="AddTablet" component={AddTabletScreen} />
+              <Stack.Screen name="JoinCircle" component={JoinCircleScreen} />
+              <Stack.Screen name="Account" component={AccountScreen} />
+              <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+              {!account.emailVerifiedAt && (
+                <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+              )}
             </>
           ) : (
             <>
               <Stack.Screen name="SignIn" component={SignInScreen} />
               <Stack.Screen name="SignUp" component={SignUpScreen} />
+              <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+              <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
             </>
           )}
         </Stack.Navigator>

@@ -15,8 +15,16 @@ export type TabRoutes = {
 export type FamilyRoutes = {
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+  Account: undefined;
+  VerifyEmail: undefined;
+  DeleteAccount: undefined;
   Circles: undefined;
   AddTablet: undefined;
+  JoinCircle: undefined;
+  Members: undefined;
+  ReplaceTablet: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
   History: { localDate: string };
   ConfirmationVideo: { occurrence: Occurrence };

@@ -7,6 +7,7 @@ import {
   type TodoService,
 } from '@kinbell/client';
 
+import { startAccountSync } from '../account/accountSync';
 import { type CircleService, startCircleSync } from '../circles/circleSync';
 import { startNotifications } from '../notifications/notificationService';
 import { createEventTags, serverCache } from '../state/serverCache';
@@ -44,6 +45,7 @@ export async function startServices(
     async () => void store.dispatch(serverCache.util.invalidateTags(['Event']))
   );
 
+  startAccountSync(core);
   const calls = startCallService(core);
   const circles = startCircleSync(core);
   const todos = await startCircleTodos(core);

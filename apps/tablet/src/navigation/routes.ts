@@ -11,6 +11,8 @@ export type TabletRoutes = {
   Today: undefined;
   Todos: undefined;
   Setup: undefined;
+  Settings: undefined;
+  Unpair: undefined;
   Games: undefined;
   WordScramble: { difficulty: Difficulty };
   SlidingPuzzle: { difficulty: Difficulty };
