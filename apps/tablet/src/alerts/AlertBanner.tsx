@@ -11,9 +11,9 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PRIMARY_ACTION_HEIGHT } from '../layout/useLayout';
+import { PRIMARY_ACTION_HEIGHT, useLayout } from '../layout/useLayout';
 import { alertMessages } from '../locales/alertMessages';
 import { selectRingingOccurrences } from '../reminders/scheduleSlice';
 import { useServices, useTabletSelector } from '../state/hooks';
@@ -29,7 +29,7 @@ export function AlertBanner(): ReactElement | null {
   const [occurrence] = useTabletSelector(selectRingingOccurrences);
   if (receipt ? receipt.status === 'saving' : !occurrence) return null;
   return (
-    <Card role="alert" style={[styles.banner, { gap: metrics.gap, padding: metrics.gap }]}>
+    <Card role="alert" style={[styles.banner, { padding: metrics.gap }]}>
       {receipt ? <ReceiptContent receipt={receipt} /> : <RingingContent occurrence={occurrence!} />}
     </Card>
   );
@@ -38,23 +38,31 @@ export function AlertBanner(): ReactElement | null {
 function RingingContent({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { alerts } = useServices();
   const t = useMessages(alertMessages);
+  const { metrics } = useTheme();
+  const { isPortrait } = useLayout();
   const isGuarded = useTapGuard(occurrence.id);
   return (
     <>
-      <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={2}>
-          {occurrence.title}
-        </AppText>
-        {occurrence.note && <AppText numberOfLines={2}>{occurrence.note}</AppText>}
+      <AppText variant="label">{occurrence.title}</AppText>
+      <View style={[!isPortrait && styles.row, { gap: metrics.gap }]}>
+        <ScrollView
+          key={occurrence.id}
+          persistentScrollbar
+          style={[styles.note, !isPortrait && styles.text]}
+        >
+          {occurrence.note && <AppText variant="caption">{occurrence.note}</AppText>}
+        </ScrollView>
+        <View style={[styles.row, { gap: metrics.gap }]}>
+          <SnoozeButton occurrence={occurrence} isDisabled={isGuarded} />
+          <Button
+            icon={Check}
+            label={t('done')}
+            isDisabled={isGuarded}
+            onPress={() => alerts.confirmAlert(occurrence.id, 'tap')}
+            style={styles.doneButton}
+          />
+        </View>
       </View>
-      <SnoozeButton occurrence={occurrence} isDisabled={isGuarded} />
-      <Button
-        icon={Check}
-        label={t('done')}
-        isDisabled={isGuarded}
-        onPress={() => alerts.confirmAlert(occurrence.id, 'tap')}
-        style={styles.doneButton}
-      />
     </>
   );
 }
@@ -63,9 +71,10 @@ function ReceiptContent({ receipt }: { receipt: Receipt }): ReactElement {
   const { alerts } = useServices();
   const locale = useLocale();
   const t = useMessages(commonMessages);
+  const { metrics } = useTheme();
   const isGuarded = useTapGuard(receipt.previous.id);
   return (
-    <>
+    <View style={[styles.row, { gap: metrics.gap }]}>
       {receipt.kind !== 'snooze' && (
         <Button
           variant="outlined"
@@ -76,12 +85,14 @@ function ReceiptContent({ receipt }: { receipt: Receipt }): ReactElement {
         />
       )}
       <AppText style={styles.text}>{getReceiptText(receipt, locale)}</AppText>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', flexDirection: 'row' },
+  banner: { gap: 8 },
+  row: { alignItems: 'center', flexDirection: 'row' },
+  note: { maxHeight: PRIMARY_ACTION_HEIGHT },
   text: { flex: 1 },
-  doneButton: { minHeight: PRIMARY_ACTION_HEIGHT },
+  doneButton: { flexGrow: 1, minHeight: PRIMARY_ACTION_HEIGHT },
 });
