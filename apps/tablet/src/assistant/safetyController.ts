@@ -1,7 +1,9 @@
 import {
   type CallRequestInput,
+  classifyAnswer,
   classifyIntent,
   classifyReply,
+  type Locale,
   MINUTE_MS,
   safetyMessages,
 } from '@kinbell/domain';
@@ -22,9 +24,10 @@ import { startDialogRunner } from './dialogRunner';
 import { dialogChanged, offerAnswered } from './dialogSlice';
 
 /** The longest time for which a safety dialog can cover a reminder. */
-export const MAX_SAFETY_DURATION_MS = 90_000;
+const MAX_SAFETY_DURATION_MS = 90_000;
 /** Unanswered offers within this time share one notification, because a television causes them. */
 const UNANSWERED_OFFER_WINDOW_MS = 5 * MINUTE_MS;
+const INABILITY_PATTERN = /\bcan['’]?t\b|\bcan ?not\b|\bno puedo\b|不行|不能|打不了/i;
 
 type SafetyIntent = 'emergency' | 'dosing' | 'checkConfirmation';
 
@@ -42,6 +45,13 @@ function getSafetyIntent(state: TabletState, transcript: string): SafetyIntent |
     activity === 'reminder' &&
     classifyReply(transcript, locale) !== 'confirm';
   return isQuestionDuringAlert ? intent : null;
+}
+
+/** True for a reply that accepts an emergency offer although it may contain "no": "No, I can't". */
+function isRequestForHelp(transcript: string, locale: Locale): boolean {
+  const intent = classifyIntent(transcript, locale);
+  if (intent === 'emergency' || INABILITY_PATTERN.test(transcript)) return true;
+  return intent === 'requestCall' && classifyAnswer(transcript, locale) !== 'no';
 }
 
 /** Answers emergencies and questions about medicine with fixed text, whatever is listening. */
@@ -104,11 +114,12 @@ export function startSafetyController(core: PairedCore, callRequests: CallReques
   });
 
   voice.addTranscriptListener(transcript => {
+    if (isEmergencyOfferOpen && isRequestForHelp(transcript, selectLocale(store.getState()))) {
+      return void store.dispatch(offerAnswered('yes'));
+    }
     const intent = getSafetyIntent(store.getState(), transcript);
     const isDialogRunning = selectCurrentActivity(store.getState()) === 'safety';
     if (!intent || (isDialogRunning && intent !== 'emergency')) return;
-    // A second call for help accepts the offer, even when it contains "no".
-    if (isEmergencyOfferOpen) return void store.dispatch(offerAnswered('yes'));
 
     trigger = { intent, transcript };
     isEmergencyOfferOpen = intent === 'emergency';
