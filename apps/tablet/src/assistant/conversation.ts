@@ -87,20 +87,23 @@ export async function runConversation(
   }
 }
 
+/** Waits for the senior to speak first. */
+export async function runOpenConversation(dialog: Dialog): Promise<void> {
+  const { store } = dialog.core;
+  const t = assistantMessages.getTranslator(selectLocale(store.getState()));
+  // Not spoken, because people start talking as soon as they have tapped.
+  store.dispatch(dialogChanged({ assistantText: t('opening') }));
+  const text = await listenForTranscript(dialog);
+  if (text) await runConversation(dialog, { text });
+}
+
 export function startConversation(
   core: PairedCore,
   callRequests: CallRequestSender
 ): ConversationService {
   const { store } = core;
   startDialogRunner(core, 'conversation', {
-    async runDialog(signal) {
-      const dialog = { core, callRequests, signal };
-      const t = assistantMessages.getTranslator(selectLocale(store.getState()));
-      // Not spoken, because people start talking as soon as they have tapped.
-      store.dispatch(dialogChanged({ assistantText: t('opening') }));
-      const text = await listenForTranscript(dialog);
-      if (text) await runConversation(dialog, { text });
-    },
+    runDialog: signal => runOpenConversation({ core, callRequests, signal }),
     // Resuming later would open the microphone when nobody expects it.
     onInterrupt: () => store.dispatch(activityReleased('conversation')),
   });
