@@ -1,0 +1,5 @@
+import type { City } from '@kinbell/domain';
+
+export function formatCityName({ name, regionCode }: City): string {
+  return regionCode ? `${name}, ${regionCode}` : name;
+}
