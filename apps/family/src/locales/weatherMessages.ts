@@ -10,7 +10,7 @@ export const weatherMessages = defineMessages({
     searchHint: 'To narrow it down, add a state or country: “Portland, ME”.',
     noResults: 'No city found',
     noResultsHint: 'Try its English or local name in Latin letters, or a larger town nearby.',
-    population: 'Population {{population}}',
+    population: 'Pop. {{population}}',
   },
   es: {
     title: 'Ciudad para el tiempo',
@@ -21,7 +21,7 @@ export const weatherMessages = defineMessages({
     searchHint: 'Para afinar, añade el país: “Córdoba, Argentina”.',
     noResults: 'No se encontró la ciudad',
     noResultsHint: 'Prueba con su nombre local o en inglés, o con una ciudad cercana más grande.',
-    population: '{{population}} habitantes',
+    population: '{{population}} hab.',
   },
   zh: {
     title: '天气城市',

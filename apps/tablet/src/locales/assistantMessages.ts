@@ -23,7 +23,7 @@ export const assistantMessages = defineMessages({
     emergencyAdvice: 'If you need help now, call your local emergency services.',
   },
   es: {
-    talk: 'Hable conmigo',
+    talk: 'Hábleme',
     title: 'Kinbell',
     opening: '¿En qué puedo ayudarle?',
     listening: 'Le escucho',

@@ -33,9 +33,9 @@ export function ConversationScreen({ onClose }: ConversationScreenProps): ReactE
         style={[styles.main, { flexDirection: isPortrait ? 'column' : 'row', gap: metrics.gap }]}
       >
         <DialogFace style={styles.face} />
-        <Card style={[styles.captions, { gap: metrics.gap }]}>
+        <Card style={[styles.captions, { flex: isPortrait ? 1 : 2, gap: metrics.gap }]}>
           {userText ? (
-            <AppText color="textMuted" numberOfLines={isCompact && isOfferOpen ? 1 : 3}>
+            <AppText color="textMuted" numberOfLines={isCompact && isOfferOpen ? 1 : 2}>
               {t('userCaption', { text: userText })}
             </AppText>
           ) : null}
@@ -62,6 +62,6 @@ export function ConversationScreen({ onClose }: ConversationScreenProps): ReactE
 const styles = StyleSheet.create({
   main: { flex: 1 },
   face: { flex: 1 },
-  captions: { flex: 2, justifyContent: 'center' },
+  captions: { justifyContent: 'center' },
   reply: { flexGrow: 0 },
 });
