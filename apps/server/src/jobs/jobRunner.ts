@@ -1,23 +1,13 @@
 import { type CancelTimer, SECOND_MS } from '@kinbell/domain';
-import { Logger as WorkerLogger, parseCronItems, run } from 'graphile-worker';
-import type { Logger } from 'pino';
 
 import type { ServerContext } from '../context';
-import { createPool } from '../db/database';
 import { deliverNotifications } from '../notifications/delivery';
+import { startCronWorker } from './cronWorker';
 import { runDetectionJob, runMaintenanceJob } from './jobs';
 
 /** After start-up or a database outage, tablets have this long to flush their outboxes. */
 export const DETECTION_DELAY_MS = 15 * SECOND_MS;
 export const DELIVERY_POLL_INTERVAL_MS = SECOND_MS;
-/** A slow job of each kind leaves a worker for the next minute's detection. */
-const WORKER_COUNT = 3;
-
-// The next run does the work of a failed or killed one, so no job is retried or needs unlocking.
-const CRON_ITEMS = parseCronItems([
-  { task: 'detection', match: '* * * * *', options: { maxAttempts: 1, jobKey: 'detection' } },
-  { task: 'maintenance', match: '17 * * * *', options: { maxAttempts: 1, jobKey: 'maintenance' } },
-]);
 
 export interface JobRunner {
   /** Resolves when the running jobs and deliveries have finished. */
@@ -30,20 +20,9 @@ export async function startJobRunner(context: ServerContext): Promise<JobRunner>
   let isDetectionEnabled = false;
   let cancelDetectionDelay: CancelTimer | undefined;
 
-  const pool = createPool(config.DATABASE_URL, WORKER_COUNT, logger);
-  const runner = await run({
-    pgPool: pool,
-    concurrency: WORKER_COUNT,
-    noHandleSignals: true,
-    logger: createWorkerLogger(logger),
-    parsedCronItems: CRON_ITEMS,
-    taskList: {
-      async detection() {
-        if (isDetectionEnabled) await runDetectionJob(context);
-      },
-      maintenance: () => runMaintenanceJob(context),
-    },
-  });
+  async function runDetectionIfEnabled(): Promise<void> {
+    if (isDetectionEnabled) await runDetectionJob(context);
+  }
 
   function disableDetection(): void {
     isDetectionEnabled = false;
@@ -58,19 +37,22 @@ export async function startJobRunner(context: ServerContext): Promise<JobRunner>
     }, DETECTION_DELAY_MS);
   }
 
+  const stopCronWorker = await startCronWorker(config.DATABASE_URL, logger, [
+    { name: 'detection', cronExpression: '* * * * *', runJob: runDetectionIfEnabled },
+    { name: 'maintenance', cronExpression: '17 * * * *', runJob: () => runMaintenanceJob(context) },
+  ]);
   scheduleFirstDetection();
-  eventBus.status.on('disconnected', disableDetection).on('connected', scheduleFirstDetection);
+  eventBus.status.on('disconnected', disableDetection);
+  eventBus.status.on('connected', scheduleFirstDetection);
   const stopDelivery = startDeliveryLoop(context);
 
   return {
     async stop() {
-      eventBus.status
-        .off('disconnected', disableDetection)
-        .off('connected', scheduleFirstDetection);
+      eventBus.status.off('disconnected', disableDetection);
+      eventBus.status.off('connected', scheduleFirstDetection);
       disableDetection();
       stopDelivery();
-      await Promise.all([runner.stop(), backgroundTasks.waitForTasks()]);
-      await pool.end();
+      await Promise.all([stopCronWorker(), backgroundTasks.waitForTasks()]);
     },
   };
 }
@@ -93,10 +75,4 @@ function startDeliveryLoop(context: ServerContext): () => void {
     controller.abort();
     cancelPoll();
   };
-}
-
-/** graphile-worker logs each completed job at level `info`, which is `debug` here. */
-function createWorkerLogger(logger: Logger): WorkerLogger {
-  const levels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
-  return new WorkerLogger(() => (level, message) => logger[levels[level]](message));
 }
