@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { type Api, createApi, createHttpClient } from '@kinbell/client';
 import { WEEKDAYS } from '@kinbell/domain';
 import { eq } from 'drizzle-orm';
@@ -15,6 +17,8 @@ import {
   DEV_SERVER_PORT,
 } from '../settings';
 import { seedTodos } from './seedTodos';
+
+const NEW_YORK_CITY_ID = 5128581;
 
 const REMINDERS = [
   { title: 'Blood pressure pill', note: 'One white tablet, with water', times: ['08:00', '20:00'] },
@@ -58,5 +62,12 @@ export async function seedDatabase({ db }: ServerContext): Promise<void> {
     owner: api,
     member: createDevApi(member.accessToken),
     device: createDevApi(DEV_DEVICE_TOKEN),
+  });
+
+  await api.weather.setCity(circleId, NEW_YORK_CITY_ID);
+  await api.routines.saveRoutine(circleId, randomUUID(), {
+    kind: 'briefing',
+    time: '09:00',
+    days: WEEKDAYS,
   });
 }

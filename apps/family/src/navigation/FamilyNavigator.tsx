@@ -9,6 +9,7 @@ import { selectCurrentCircle } from '../circles/circleSlice';
 import { AccountScreen } from '../screens/AccountScreen';
 import { AddTabletScreen } from '../screens/AddTabletScreen';
 import { CirclesScreen } from '../screens/CirclesScreen';
+import { CityPickerScreen } from '../screens/CityPickerScreen';
 import { ConfirmationVideoScreen } from '../screens/ConfirmationVideoScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
@@ -18,6 +19,8 @@ import { MembersScreen } from '../screens/MembersScreen';
 import { ReminderEditorScreen } from '../screens/ReminderEditorScreen';
 import { ReplaceTabletScreen } from '../screens/ReplaceTabletScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { RoutineEditorScreen } from '../screens/RoutineEditorScreen';
+import { RoutinesScreen } from '../screens/RoutinesScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen';
@@ -43,6 +46,9 @@ export function FamilyNavigator(): ReactElement {
             <>
               <Stack.Screen name="Tabs" component={CircleTabs} />
               <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
+              <Stack.Screen name="Routines" component={RoutinesScreen} />
+              <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+              <Stack.Screen name="CityPicker" component={CityPickerScreen} />
             </>
           )}
           {membership?.seesConfirmations && (

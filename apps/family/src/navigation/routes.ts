@@ -1,4 +1,4 @@
-import type { Occurrence, Reminder } from '@kinbell/domain';
+import type { Occurrence, Reminder, Routine } from '@kinbell/domain';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -29,6 +29,9 @@ export type FamilyRoutes = {
   History: { localDate: string };
   ConfirmationVideo: { occurrence: Occurrence };
   ReminderEditor: { reminder?: Reminder };
+  Routines: undefined;
+  RoutineEditor: { routine?: Routine };
+  CityPicker: undefined;
 };
 
 export type ScreenProps<Name extends keyof FamilyRoutes> = NativeStackScreenProps<

@@ -12,6 +12,7 @@ import { accountMessages } from '../locales/accountMessages';
 import { circleMessages } from '../locales/circleMessages';
 import { navigationMessages } from '../locales/navigationMessages';
 import { useFamilyNavigation } from '../navigation/routes';
+import { RoutinesMenuRow } from '../routines/RoutinesMenuRow';
 
 export function MoreScreen(): ReactElement {
   const navigation = useFamilyNavigation();
@@ -21,6 +22,7 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t('more')} />}>
       <OwnerMenuRows />
+      <RoutinesMenuRow />
       <MenuRow
         icon={Tablet}
         title={tCircle('listTitle')}

@@ -15,6 +15,7 @@ import { startCircleSync } from '../circle/circleSync';
 import { startHeartbeat } from '../device/heartbeat';
 import type { Pairing } from '../pairing/pairing';
 import { type ReminderService, startReminders } from '../reminders/reminderService';
+import { startRoutineController } from '../routines/routineController';
 import { type SetupService, startSetupChecks } from '../setup/setupChecks';
 import { type DictationActions, startDictationController } from '../todos/dictationController';
 import { startTabletTodos } from '../todos/startTabletTodos';
@@ -52,6 +53,7 @@ export async function startServices(
   const callRequests = await openCallRequestSender(core);
   startSafetyController(core, callRequests);
   const conversation = startConversation(core, callRequests);
+  await startRoutineController(core, reminders.scheduler, callRequests);
   const setup = startSetupChecks(core);
   startHeartbeat(core);
 
