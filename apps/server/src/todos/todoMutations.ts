@@ -5,7 +5,6 @@ import {
   type TodoUpdateInput,
   toInstant,
 } from '@kinbell/domain';
-import { sql } from 'drizzle-orm';
 
 import type { Principal } from '../auth/principal';
 import type { ServerContext } from '../context';
@@ -13,8 +12,7 @@ import { CHECK_VIOLATION, getSqlState, UNIQUE_VIOLATION } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { getRoomName } from '../realtime/rooms';
 import { findTodo } from './todoQueries';
-import { insertTodoRow, type TodoRowUpdate, updateTodoRow } from './todoStatements';
-import { todos } from './todoTables';
+import { insertTodoRow, updateTodoRow } from './todoStatements';
 
 function getAuthorId(principal: Principal, circleId: string): string {
   return principal.kind === 'account' ? principal.accountId : circleId;
@@ -66,21 +64,11 @@ export async function updateTodo(
   input: TodoUpdateInput & { id: string; idempotencyKey?: string }
 ): Promise<TodoItem> {
   const now = toInstant(context.clock.now());
-  const { id, idempotencyKey, text, done, completedAt = now } = input;
-  const values: TodoRowUpdate['values'] = { text, done, updatedAt: now };
-  if (done) {
-    // The first completion stands, and a client's wrong clock is clamped to the item's lifetime.
-    const clampedTime = sql`least(greatest(${completedAt}, ${todos.createdAt}), ${now})`;
-    values.completedAt = sql`coalesce(${todos.completedAt}, ${clampedTime})`;
-    values.completedBy = sql`coalesce(${todos.completedBy}, ${getAuthorId(principal, circleId)})`;
-  } else if (done === false) {
-    values.completedAt = null;
-    values.completedBy = null;
-  }
-
+  const { id, completedAt = now } = input;
+  const completedBy = getAuthorId(principal, circleId);
   try {
-    const isOpen = done === undefined ? undefined : !done;
-    const item = await updateTodoRow(context.db, { circleId, id, values, isOpen, idempotencyKey });
+    const update = { ...input, circleId, completedAt, completedBy, updatedAt: now };
+    const item = await updateTodoRow(context.db, update);
     if (item) return publishTodo(context, item);
   } catch (error) {
     if (getSqlState(error) === CHECK_VIOLATION) throw createLimitError(circleId);
@@ -98,8 +86,12 @@ export async function deleteTodo(
   id: string
 ): Promise<TodoItem> {
   const now = toInstant(context.clock.now());
-  const values = { deletedAt: now, updatedAt: now };
-  const tombstone = await updateTodoRow(context.db, { circleId, id, values, isOpen: false });
+  const tombstone = await updateTodoRow(context.db, {
+    circleId,
+    id,
+    deletedAt: now,
+    updatedAt: now,
+  });
   if (tombstone) return publishTodo(context, tombstone);
   const existingTombstone = await findTodo(context.db, circleId, id);
   if (!existingTombstone?.deletedAt) throw createNotFoundError(id);

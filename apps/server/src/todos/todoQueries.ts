@@ -5,7 +5,7 @@ import {
   type TodoList,
   toInstant,
 } from '@kinbell/domain';
-import { and, desc, eq, gte, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
@@ -14,17 +14,16 @@ import { todoLists, todos } from './todoTables';
 const MAX_COMPLETED_AGE_MS = 30 * DAY_MS;
 const MAX_COMPLETED_COUNT = MAX_OPEN_TODO_COUNT;
 
-export function matchTodo(circleId: string, id: string): SQL | undefined {
-  return and(eq(todos.circleId, circleId), eq(todos.id, id));
-}
-
 /** Returns the item or its tombstone. */
 export async function findTodo(
   db: Database,
   circleId: string,
   id: string
 ): Promise<TodoItem | undefined> {
-  const [item] = await db.select().from(todos).where(matchTodo(circleId, id));
+  const [item] = await db
+    .select()
+    .from(todos)
+    .where(and(eq(todos.circleId, circleId), eq(todos.id, id)));
   return item;
 }
 
