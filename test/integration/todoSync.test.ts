@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { selectTodoFetchError, TODO_UNDO_TIMEOUT_MS } from '@kinbell/client';
 import { HOUR_MS, MAX_OPEN_TODO_COUNT, SECOND_MS, toInstant } from '@kinbell/domain';
 import { eq } from 'drizzle-orm';
@@ -149,6 +151,17 @@ describe('a change', () => {
     expect(phone.listRejections()).toMatchObject([{ errorCode: 'todoLimitReached' }]);
   });
 
+  it('is refused offline when the displayed list is full', async () => {
+    const items = Array.from({ length: MAX_OPEN_TODO_COUNT - 1 }, () => ({
+      ...item,
+      id: randomUUID(),
+    }));
+    await app.context.db.insert(todos).values(items);
+    await phone.waitForSync();
+    phone.setOnline(false);
+    await expect(phone.addTodo('Bread')).rejects.toMatchObject({ code: 'todoLimitReached' });
+  });
+
   it('is reported and not shown when storage fails', async () => {
     phone.storage.isWriteFailing = true;
     await phone.toggleTodo('Milk');
@@ -201,6 +214,13 @@ describe('a deletion', () => {
 });
 
 describe('the cache', () => {
+  it('is replaced when it is unreadable', async () => {
+    const tablet = await startTodoTablet(app, circle);
+    tablet.storage.entries.set(`todos:snapshot:${circle.id}`, '{');
+    await tablet.restartApp();
+    expect(await waitForConvergence(circle, [tablet])).toEqual([item]);
+  });
+
   it('follows a database that was restored from a backup', async () => {
     const lostItem = await createTestTodo(circle, 'Bread');
     const tablet = await startTodoTablet(app, circle);

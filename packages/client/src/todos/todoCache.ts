@@ -24,17 +24,26 @@ export interface TodoCache {
   removeReplica(circleId: string): Promise<void>;
 }
 
-export async function openTodoCache({ storage, store }: TodoDependencies): Promise<TodoCache> {
+export async function openTodoCache({
+  logError,
+  storage,
+  store,
+}: TodoDependencies): Promise<TodoCache> {
   const { replicaChanged, replicaRemoved } = todoSlice.actions;
   const storedReplicas = new Map<string, TodoReplica>();
   const writeMutex = new Mutex();
 
-  for (const snapshot of await readRecords<Snapshot>(storage, SNAPSHOT_KEY_PREFIX)) {
-    const { circleId } = snapshot;
-    const changes = await readRecord<TodoItem[]>(storage, CHANGES_KEY_PREFIX + circleId);
-    const replica = (changes ?? []).reduce(mergeItem, snapshot.replica);
-    storedReplicas.set(circleId, replica);
-    store.dispatch(replicaChanged({ circleId, replica }));
+  try {
+    for (const snapshot of await readRecords<Snapshot>(storage, SNAPSHOT_KEY_PREFIX)) {
+      const { circleId } = snapshot;
+      const changes = await readRecord<TodoItem[]>(storage, CHANGES_KEY_PREFIX + circleId);
+      const replica = (changes ?? []).reduce(mergeItem, snapshot.replica);
+      storedReplicas.set(circleId, replica);
+      store.dispatch(replicaChanged({ circleId, replica }));
+    }
+  } catch (error) {
+    // The next fetch replaces an unreadable cache, which must not stop the app from starting.
+    logError('Reading the to-do cache failed', error);
   }
 
   function getReplica(circleId: string): TodoReplica {
