@@ -10,7 +10,7 @@ import { getLocalDate, MINUTE_MS } from '@kinbell/domain';
 import { DisclosureButton, EmptyState, useClockValue, useMessages } from '@kinbell/ui';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { useCircle } from '../circles/CircleContext';
 import { QueryContent } from '../layout/QueryContent';
@@ -69,10 +69,10 @@ export function TodosScreen(): ReactElement {
         renderItem={renderRow}
         ListEmptyComponent={<EmptyList />}
         contentContainerStyle={[styles.list, rows.length === 0 && styles.emptyList]}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={<SyncRefreshControl />}
         onContentSizeChange={scrollToAddedTodo}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
       />
       <TodoNotices />
       {editedTodo && <EditTodoDialog todo={editedTodo} onClose={() => setEditedTodo(null)} />}

@@ -1,7 +1,7 @@
 import { todoTextSchema } from '@kinbell/domain';
 import { AppText, Button, commonMessages, errorMessages, useMessages } from '@kinbell/ui';
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import { useCircle } from '../circles/CircleContext';
 import { TextBox } from '../forms/TextBox';
@@ -49,8 +49,9 @@ export function AddTodoForm({ onAdded }: AddTodoFormProps): ReactElement {
           hasError={Boolean(errorText)}
           enterKeyHint="done"
           submitBehavior="submit"
+          blurOnSubmit={false}
           onChangeText={setText}
-          onSubmitEditing={submitText}
+          onSubmitEditing={isBlank ? () => Keyboard.dismiss() : submitText}
           style={styles.input}
         />
         <Button label={tCommon('add')} onPress={submitText} />

@@ -15,6 +15,9 @@ import { useServices, useTabletSelector } from '../state/hooks';
 import { type DictationStep, selectDictationText } from '../todos/dictationSlice';
 import { selectVoiceStatus } from '../voice/voiceSlice';
 
+/** Longer text is set smaller, so that the question stays in view on a small tablet. */
+const MAX_TITLE_LENGTH = 40;
+
 const STEP_MESSAGE_KEYS = {
   listening: 'dictationPrompt',
   confirming: 'confirmationQuestion',
@@ -36,6 +39,7 @@ export function DictationScreen({ step }: DictationScreenProps): ReactElement {
   const voiceStatus = useTabletSelector(selectVoiceStatus);
   const isGuarded = useTapGuard(step.kind);
   const isConfirming = step.kind === 'confirming' || step.kind === 'saving';
+  const textVariant = text.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
   const buttonProps = { isDisabled: isGuarded, style: styles.button };
 
   return (
@@ -45,7 +49,7 @@ export function DictationScreen({ step }: DictationScreenProps): ReactElement {
         <Face expression={step.kind === 'saved' ? 'happy' : voiceStatus} style={styles.fill} />
         <View style={styles.details}>
           <ScrollView contentContainerStyle={[styles.detailsContent, { gap: metrics.gap }]}>
-            {text ? <AppText variant="title">{text}</AppText> : null}
+            {text ? <AppText variant={textVariant}>{text}</AppText> : null}
             <AppText aria-live="polite" variant={text ? 'heading' : 'title'} isBold={!text}>
               {t(step.kind === 'failed' ? step.reason : STEP_MESSAGE_KEYS[step.kind])}
             </AppText>
