@@ -1,6 +1,7 @@
 import type { Locale } from '../i18n/locale';
 import { LANGUAGES } from './languages';
-import { consistsOfPhrases, type Phrases } from './phraseMatcher';
+import type { Phrases } from './phraseAutomaton';
+import { consistsOfPhrases } from './phraseMatcher';
 import { hasQuestionMark, tokenizeTranscript } from './tokenizeTranscript';
 
 export type Answer = 'yes' | 'no' | 'unknown';
@@ -10,7 +11,9 @@ export function classifyAnswer(transcript: string, locale: Locale): Answer {
   const { answers, replies } = LANGUAGES[locale];
   const tokens = tokenizeTranscript(transcript, locale);
   const consistsOfAny = (tables: Phrases[]): boolean =>
-    tables.some(phrases => consistsOfPhrases(tokens, phrases, [...tables, replies.filler]));
+    tables.some(phrases =>
+      consistsOfPhrases(tokens, phrases, [...tables, replies.courtesy, replies.filler])
+    );
 
   if (consistsOfAny([answers.refusal, replies.decline])) return 'no';
   if (hasQuestionMark(transcript)) return 'unknown';

@@ -9,7 +9,8 @@ export function classifyMediaCommand(transcript: string, locale: Locale): MediaC
   const { media, replies } = LANGUAGES[locale];
   const tokens = tokenizeTranscript(transcript, locale);
   return (
-    MEDIA_COMMANDS.find(command => consistsOfPhrases(tokens, media[command], [replies.filler])) ??
-    null
+    MEDIA_COMMANDS.find(command =>
+      consistsOfPhrases(tokens, media[command], [replies.courtesy, replies.filler])
+    ) ?? null
   );
 }

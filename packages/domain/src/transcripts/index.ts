@@ -5,3 +5,4 @@ export * from './classifyReply';
 export * from './containsDosingAdvice';
 export * from './extractTodoText';
 export type { Intent, MediaCommand } from './phraseTables';
+export type { DueReminder } from './isAboutReminder';

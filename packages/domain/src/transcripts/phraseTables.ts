@@ -1,4 +1,5 @@
-import type { Phrases, SearchRule } from './phraseMatcher';
+import type { Phrases } from './phraseAutomaton';
+import type { SearchRule } from './phraseMatcher';
 
 /** Replies to "Have you done it?". */
 export interface ReplyPhrases {
@@ -8,8 +9,38 @@ export interface ReplyPhrases {
   affirmation: Phrases;
   snooze: Phrases;
   decline: Phrases;
-  /** Politeness and hesitation, which may accompany any utterance and mean nothing alone. */
+  /** Thanks and forms of address, which may accompany any utterance and mean nothing alone. */
+  courtesy: Phrases;
+  /** Like `courtesy`, but makes a bare affirmation doubtful: "yes please", "hello, yes". */
   filler: Phrases;
+  /** "But", which never occurs in a confirmation. */
+  contrast: Phrases;
+  /** Consists of confirming phrases, but has another meaning: "well done". */
+  idioms: Phrases;
+}
+
+/** In order of precedence, so that "blood pressure pill" is a medicine. */
+export const TASK_KINDS = [
+  'medicine',
+  'measurement',
+  'pet',
+  'housework',
+  'exercise',
+  'meal',
+  'drink',
+  'personalCare',
+] as const;
+export type TaskKind = (typeof TASK_KINDS)[number];
+
+export const DAY_PERIODS = ['morning', 'afternoon', 'evening'] as const;
+export type DayPeriod = (typeof DAY_PERIODS)[number];
+
+/** What a completion statement or a reminder's title is about. */
+export interface TaskRules {
+  kinds: Record<TaskKind, SearchRule>;
+  dayPeriods: Record<DayPeriod, SearchRule>;
+  /** Wording of a regular health task ("my walk"), which confirms when no reminder is given. */
+  careRoutine: SearchRule;
 }
 
 /** Answers to an offer such as "Shall I add it?", beyond the affirmations and declines. */
@@ -64,6 +95,7 @@ export interface TodoPatterns {
 
 export interface PhraseTables {
   replies: ReplyPhrases;
+  tasks: TaskRules;
   answers: AnswerPhrases;
   safety: SafetyRules;
   requests: RequestRules;

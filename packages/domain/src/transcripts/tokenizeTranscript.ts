@@ -17,7 +17,7 @@ const SUBSTITUTIONS: Record<Locale, [pattern: RegExp, replacement: string][]> = 
     [/\b(you|they)re\b/g, '$1 are'],
     [/\b(it|that|what|there|how|when|where|who|he|she|someone|somebody|something)s\b/g, '$1 is'],
     [/\bim\b/g, 'i am'],
-    [/\bid\b/g, 'i would'],
+    [/\b(i|that)d\b/g, '$1 would'],
     [/\bgonna\b/g, 'going to'],
     [/\bwanna\b/g, 'want to'],
     [/\b(todos?|to[ -]dos)\b/g, 'to do list'],
@@ -27,7 +27,10 @@ const SUBSTITUTIONS: Record<Locale, [pattern: RegExp, replacement: string][]> = 
   ],
   // Without its accent, "tomé" (I took) is the imperative "tome", so the subject is made explicit.
   es: [[/^[¡\s]*([a-z]{3,}é)(?![a-z])/, 'yo $1']],
-  zh: [[/([会点])儿/g, '$1']],
+  zh: [
+    [/([会点弯事])儿/g, '$1'],
+    [/甚么/g, '什么'],
+  ],
 };
 
 export function removeDiacritics(text: string): string {

@@ -17,27 +17,37 @@ const TREATMENT = `(${MEDICINE}|vitamin (b|c|d)|${QUALIFIER} (one|ones)|shot|jab
 const THING = `${DETERMINER} (${TREATMENT}|${READING}|${ACTIVITY}|${MEAL})`;
 const OBJECT = `(${PRONOUN}|${THING} [and ${THING}])`;
 
-const ADVERB = '[already|just [now]|only just|definitely|certainly|sure]';
+const ADVERB =
+  '[already|just [now|this (minute|second)]|only just|definitely|certainly|sure|really]';
 const SUBJECT = `[i ${ADVERB} [have]] ${ADVERB}`;
 const DURATION = `((a|an|one|a few|a couple [of]|half an|another|[another] ${NUMBER}) [more|little] (minute*|min|mins|moment*|second*|sec|hour*|while|bit|tick|mo|jiffy))`;
 const MEALTIME =
-  '((with|after|before|at) [my|the|a] (breakfast|lunch|lunchtime|dinner|supper|tea|coffee|food|meal|[some|glass of] water))';
-const EARLIER_TODAY = `[already|now|just now|earlier [on]|first thing|[about] ${DURATION} (ago|back)|ages ago] [today|this (morning|afternoon|evening)|tonight] [${MEALTIME}|at ${NUMBER} [oclock]|on time|as usual|already|too|as well]`;
+  '((with|after|before|at) [my|the|a] (breakfast|lunch|lunchtime|dinner|supper|tea|coffee|food|meal|[some|(glass|cup|sip) of] (water|milk|tea|[orange|apple] juice)))';
+const RECENTLY = `[just|about] (a [little] (moment|minute|second|while)|(a few|a couple of|${NUMBER}) minutes|[half] an hour) (ago|back)`;
+const EARLIER_TODAY = `[already|now|just now|earlier [on]|first thing|${RECENTLY}] [today|this (morning|afternoon|evening)|tonight] [${MEALTIME}|on time|as (usual|always)|(like|as) (you (said|asked|told me)|always|i always do)|already|too|as well]`;
 
 const LATER = `([a [little] [bit]] later [on|today]|soon|shortly|afterwards|tonight|this (afternoon|evening)|(in|after) [about|just] (${DURATION}|${NUMBER}|some time)|(after|when|once|as soon as) _ [_] [_] [_] [_])`;
 const DO_TASK = `((do|take|have|check|get [round|around] to|get|use|drink|eat|finish|put in|go [for]) [${OBJECT}]|put ${OBJECT} (in|on))`;
 const INTEND =
   '(i (will|shall)|i am [just] (going|about) to|[just] (about|going) to|let me|will) [just|go [and]]';
 
+const YES = '(yes|yeah|yep)';
+const ASSERT =
+  '(i [can|will|would|must|have to|am going to] (say|confirm|answer|vote|go with) [that]|i am saying|i (mean|meant))';
+const CLAIM_IS =
+  '((that|it|this|what you said|(the|my|that|your) (answer|response|reply|statement) [to (that|this|your question)]) (is|would be|will be)|you are)';
+const EMPHASIS =
+  '[absolutely|[most] definitely|certainly|completely|quite|totally|exactly|very|indeed|100 [percent]]';
+
 export const replies: ReplyPhrases = {
   completion: [
-    `[(it|that|everything) is|(they|those) are|i am|(it|that) has been] ${ADVERB} [all|both] (done|finished|complete|completed|taken care of|sorted) ${EARLIER_TODAY}`,
+    `[(it|that|everything) is|(they|those) are|i am|(it|that) (has|is) been] ${ADVERB} [all|both] (done|finished|complete|completed|taken care of|sorted) ${EARLIER_TODAY}`,
     `[(it|that) is [been]|they (are|have been)] ${ADVERB} [all|both] taken ${EARLIER_TODAY}`,
     `[that is] ${THING} [is|are|(has|have) been] ${ADVERB} [all] (done|taken|finished|checked|completed) ${EARLIER_TODAY}`,
     `${DETERMINER} ${TREATMENT} (is|are) (in|on)`,
     `${SUBJECT} (took|taken|had|did|done|finished [taking|doing]|completed|swallowed|drank|drunk|ate|eaten|used|applied|checked|measured|tested|injected|(took|taken) care of) ${OBJECT} ${EARLIER_TODAY}`,
     `i ${ADVERB} did (take|do|have|finish|check|drink|use|go for) ${OBJECT} ${EARLIER_TODAY}`,
-    `${SUBJECT} (finished|done|taken|took|completed|eaten|ate|exercised|walked|showered|stretched|measured) ${EARLIER_TODAY}`,
+    `${SUBJECT} (finished|done|taken|already took|completed|eaten|ate|exercised|walked|showered|stretched|measured) ${EARLIER_TODAY}`,
     `${SUBJECT} put (${OBJECT} (in|on)|(in|on) ${THING}|${DETERMINER} (drops|eyedrops)) ${EARLIER_TODAY}`,
     `${SUBJECT} ((went|been|gone) [out] (for|on)|(got|came|come) back from) ${DETERMINER} ${ACTIVITY} ${EARLIER_TODAY}`,
     `${SUBJECT} ((gave|given) myself|changed) ${DETERMINER} ${TREATMENT} ${EARLIER_TODAY}`,
@@ -45,16 +55,23 @@ export const replies: ReplyPhrases = {
     `${SUBJECT} got ${OBJECT} done`,
     '[i] (already|just) (did|have)|i (did|have) (already|just now)|done and dusted',
     '[you can] mark (it|that|this) [as] (done|taken|complete)',
+    `(${DETERMINER} ${MEDICINE}|it|they) (went|has gone|have gone) down (fine|the hatch)`,
+    `${THING} i ${ADVERB} [have] ${ADVERB} (took|taken|had|done) ${EARLIER_TODAY}`,
+    `(the|my) (nurse|carer|caregiver|aide|daughter|son|wife|husband) (gave|brought) (${OBJECT} to me|me ${OBJECT}) and i (took|had|swallowed) ${PRONOUN}`,
+    `i remembered [to (take|do)] ${OBJECT}|i ${ADVERB} (have done|did) so`,
+    `have (taken|done) ${OBJECT}`,
   ],
   affirmation: [
-    'yes|yeah|yea|yeh|yah|ya|yep|yup|aye|uh huh|affirmative|confirm|confirmed|i confirm',
-    '[most] (absolutely|definitely|certainly)|indeed|of course|for sure|sure|you bet|you betcha',
-    'exactly|naturally',
-    '[(that|it|this) (is|would be)|you are] [absolutely|definitely|quite|totally|exactly|very|indeed] (correct|true|accurate)',
-    '((that|it) is|you are) [absolutely|definitely|quite|exactly] right',
-    '((that|it) (is|would be) a|(the|my) answer is|i said) yes',
-    `(i ${ADVERB}|sure) (did|have) ${EARLIER_TODAY}`,
-    '[i am] all set',
+    `${YES}|yea|yeh|yeap|yah|ya|yup|yessir|aye|uh huh|confirm|[i am] (all set|positive)`,
+    '[most] (absolutely|definitely|certainly)|indeed|of course|[that is] for sure|sure [thing]',
+    'you bet|you betcha|exactly|naturally|totally|without a doubt',
+    `[${ASSERT}] [${CLAIM_IS}] ${EMPHASIS} (correct|true|accurate|affirmative|confirmed|factual|a fact|the truth|the case|a (true|correct) statement)`,
+    `[${ASSERT}] ${CLAIM_IS} ${EMPHASIS} right|(quite|exactly|absolutely) right`,
+    'you got (it|that) [right]',
+    `[${ASSERT}] [${CLAIM_IS}] [a|an] [big|definite|resounding|firm|clear|solid|emphatic|absolute|definitely] (yes|affirmative) [(from|for) me|to that|(as|is) (my|the) (answer|response)]`,
+    `${YES} (it is|they are|that is (it|so)|i agree|i remembered)|i [can] confirm [it|that]`,
+    '(i [definitely|certainly|sure|really|most certainly]|sure|course i) (did|have)',
+    `${YES} [i (did|have)] (already|just now|${RECENTLY})`,
   ],
   snooze: [
     `[maybe|perhaps] ${LATER}`,
@@ -67,6 +84,8 @@ export const replies: ReplyPhrases = {
     'will do',
     `[i am] [just] (doing|taking|getting|having) ${OBJECT} [[right] now]`,
     '[i am] (almost|nearly) (done|finished)|i am (eating|on the phone|in the middle of _ [_])',
+    'let me (finish|get|find|go) …|i (need|have) to (get|find|finish) … first',
+    'i am (getting|fetching) [some] water',
   ],
   decline: [
     'no|nope|nah|naw|negative|no way|never|not [just] yet|not today|not really',
@@ -80,14 +99,33 @@ export const replies: ReplyPhrases = {
     `i am not (taking|doing|having) ${OBJECT} [today]`,
     `[i will|i am] (skip|skipping) [${OBJECT}|this one] [today]`,
     `i (can not find ${OBJECT}|[have] (ran|run) out [of ${OBJECT}])|leave me alone|go away`,
+    '(the|my) (doctor|nurse) (told me|said) (to stop|not to) …',
+    `… (it is|they are) still (in the _ [_]|here|on the _)|i am out of ${OBJECT}`,
+    '(there are|i have) none left|the (bottle|box) is empty',
+    '(it|they) (make|makes) me (sick|dizzy|feel _)',
+    `i could not (swallow|open|find|do|take) ${OBJECT}`,
   ],
-  // "OK" is filler because it agrees to do the task, and does not say that it is done.
-  filler: [
-    'oh|ah|um|er|erm|well|so|and|but|ok|all right|good|fine|hello|hi|hey|kinbell|please|sorry',
+  // "OK" is a courtesy because it agrees to do the task, and does not say that it is done.
+  courtesy: [
+    'oh|ah|um|uh|er|erm|well|why|ok|all right|kinbell|actually|cheers|ta|heck|hell',
     '(thanks|thank you) [very much|so much|a lot|kindly] [for (asking|checking|reminding me|the reminder)]',
-    'cheers|ta|[my] (dear|love|darling)|dearie|honey|sweetheart|sweetie|pet|sir|maam|madam|mate',
+    '[my] (dear|love|darling)|dearie|honey|hon|sweetheart|sweetie|pet|sir|maam|madam|miss|mate',
     'ji',
-    'do not worry|no worries|i [already|just] told you|actually',
+    'do not [you] (worry|fret)|(no need|not) to worry|no (worries|problem)',
+    'i [already|just] (told you|said)',
+  ],
+  filler: [
+    'so|and|good|fine|right|there|now|look|hello|hi|hey|please|sorry',
+    'good (morning|afternoon|evening)|all good|(it|that) is (ok|fine|all right)',
+    'i (did|have) not (forget|forgotten)|i remembered',
+    '[you can] stop (asking|nagging|reminding|ringing) [me]|you can stop',
+  ],
+  contrast: ['but|though'],
+  idioms: [
+    'well (done|taken)|^(and|so|right|why) (done|finished) $|yeah right $',
+    '(it|them|done) right $',
+    `finished [all] (my|the) [_] [_] ${MEDICINE}|${MEDICINE} [is|are] [all] finished`,
+    '(done|took it|did it) (well|good) $',
   ],
 };
 

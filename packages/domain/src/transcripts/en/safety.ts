@@ -10,17 +10,22 @@ const CRY =
 
 const MAY_I =
   '((can|could|should|may|must|shall|do|would) (i|we|he|she|one)|(am i|i am) (supposed|meant|allowed|ok) to|(if|whether) i (can|should|could)|(ok|safe|all right|fine|bad|dangerous|harmful|better|best|wise) (to|if|for me)|what (if|happens if)|(will|would) it (hurt|matter)|does it matter)';
+const QUESTION =
+  '(how (much|many|often|long|frequently|soon)|should|(is|would|will) (it|that|this) [be] (ok|all right|fine|safe|bad|too|necessary|a problem|possible)|what (if|about|do i do|to do|amount|strength)|^(is|are|can|could|would|will|does|do) !(you|there|it time|i have (a|any)))';
 const ADJUST =
   '(take|taking|took|have (an|a|another|more|two|some)|use|skip*|miss|stop*|quit|come off|doubl*|halve|split|cut|break|crush*|chew|mix*|combine|increas*|reduc*|lower|raise|up|chang*|switch*|inject|give|drink|eat|drive|start|continue|leave out|put|need)';
 const NON_MEDICAL_TAKE = [
-  '(take|taking|took) [a|an|the|my|your|some|another|this|that|a few] [short|little|quick|nice|deep|warm|gentle] (walk*|stroll|nap|shower|bath|break|rest|bus|train|taxi|cab|flight|trip|vacation|holiday|photo*|picture*|look|seat|umbrella|coat|jacket|sweater|dog|call|message|note|class|route|road|exit|stairs|breath*|moment|time|care|part|place|day*|trash|rubbish|bins|steps|bag*)',
-  '(it|that|this) [will|would] (take|takes)|take (it easy|out|me|off)',
+  '(take|taking|took) [a|an|the|my|your|some|another|this|that|a few] [short|little|quick|nice|deep|warm|gentle] (walk*|stroll|nap|shower|bath|break|rest|bus|train|taxi|cab|flight|trip|vacation|holiday|photo*|picture*|look|seat|umbrella|coat|jacket|sweater|dog|call|message|note|class|route|road|exit|stairs|breath*|moment|time|care|part|place|trash|rubbish|bins|steps|bag*)',
+  '(it|that|this) [will|would] (take|takes)|take (it easy|out|me|[_] [_] off)',
+  '(days|time|leave|vacation|holiday) [off] (can|do|should) i take|(double|halve) (this|that|the) (recipe|batch)',
 ];
 
 export const safety: SafetyRules = {
   emergency: {
     phrases: [
       // Cries for help and requests for emergency services
+      '(come|need someone) (quick*|right away|at once)|^(doctor|nurse) [please] help',
+      '(call|get|ring|phone) the doctor (now|at once)|i am in (danger|trouble)',
       `^[${CRY}] [${CRY}] help [me|us] [${CRY}] [${CRY}] ($|help|i !(want|would|need to)|my|there|he|she)`,
       '(someone|somebody|anyone|anybody) [please] [come [and]] help',
       '(get|send|fetch|call [for]) [me] [some] help !(with)',
@@ -33,6 +38,9 @@ export const safety: SafetyRules = {
       'doctor (quick*|right away|immediately|urgently)',
       '((take|get|rush) (me|him|her)|(need to|must) (go|get)) to [the|a] (hospital|er|a and e) !(tomorrow|on|next|for)',
       // Falls and injuries
+      `(legs|knees|knee|leg) (gave|have given) (way|out)|${PERSON} (went|am) down (hard|and)`,
+      '(lost|loose) my balance and',
+      '(hurt|twisted|dislocated|injured) my (hip|neck|back|leg|ankle) & (bad*|not|help)',
       `${PERSON} [have|has|is] [just|nearly|[have] gone and] (fell|fallen|slipped|tripped|collapsed|fainted|(passed|blacked) out)`,
       '^(fell|fallen)',
       '(fell|fallen) (down|off|out of) [the|my|a] (stairs|steps|bed|chair|ladder|toilet|wheelchair)',
@@ -50,6 +58,19 @@ export const safety: SafetyRules = {
       '(lot of|lots of|much) blood|blood (everywhere|all over)|(blood|nosebleed) … not stop',
       '(had|been|been in|was) (a|an) [_] accident',
       // Heart, breathing, stroke and consciousness
+      '(pain|hurts|hurting|headache) & (worse than|never|not (bear|stand it|take it)|badly|terribly|sharp|stabbing|sudden*|like hell)',
+      'no feeling in|lost [the] (feeling|use) (in|of)',
+      '(dizzy|lightheaded|light headed|faint) & (sweat*|clammy|sick|weak|confused|blurr*|not (see|stand|walk))',
+      '(turning|turned|going|gone) (blue|grey|gray) $|breathing (problem*|trouble|difficult*)',
+      'problem* breathing|wheezing|cold sweat',
+      'not see (out of|with|from) (one|my [left|right]) eye*|(gone|went|going) blind',
+      'everything (went|is going|is) (black|dark|spinning)|room is spinning|seeing double',
+      'head is (splitting|exploding)|(not stop|keep) (vomiting|throwing up|shaking)',
+      '(am|feel|feeling) (very|really|terribly|seriously) (sick !(of|and tired)|weak)',
+      'heart & (pain*|ache|aching|skipping|irregular|out of my chest)',
+      '(one|left|right) side … (weak|not (work*|move))|words … (wrong|jumbled|muddled)',
+      'i can not (speak|talk|see|swallow) $|(not|unable to) wake (him|her|my _)',
+      'i am in [great] pain|it hurts (so|really|very) (much|bad*)',
       'chest & (pain*|hurt*|tight*|pressure|ach*|heavy|crush*|squeez*|burning|elephant|killing)',
       'heart attack|cardiac arrest|(having|had|is|be) (a|an|another) (stroke|fit $|asthma attack)',
       'seizure|convuls*|anaphyla*|allergic reaction',
@@ -72,6 +93,7 @@ export const safety: SafetyRules = {
       '(sugar|pressure|oxygen) [_] (is|has) [gone|dropped] (dangerously|very|really|extremely|too) (low|high)',
       'something is [very|really|terribly] wrong with me',
       // Overdose, poisoning and self-harm
+      `(took|taken|swallowed) all … (sleeping (pills|tablets)|painkillers|${MEDICINE} (in the (bottle|box)|for the week))`,
       '(took|taken|swallowed|injected) [far|way] too (many|much) ($|of|i|by|and|what|help|please)',
       `${TOOK} [far|way] (too (many|much)|a (lot|handful|bunch) of) … ${MEDICINE}`,
       'overdos*|(took|taken|swallowed) (the|a|an) (whole|entire) (bottle|box|pack*|strip|week*)',
@@ -84,6 +106,8 @@ export const safety: SafetyRules = {
       'not want to (live !(in|with|there|here)|be alive|go on $|(be here|go on) any*)',
       'better off dead|wish i (was|were) dead',
       // Fire, gas and intruders
+      '(see|there is) [_] (smoke|flames)|fire (has started|broke out|in (the|my))',
+      '(house|flat|kitchen) is flood*',
       '^fire ($|fire|help|in)|(on|caught|is a) fire',
       '(house|kitchen|something|room|building) is burning',
       'smell* [of|like] [something] (gas|smoke|burning)',
@@ -92,18 +116,22 @@ export const safety: SafetyRules = {
       '(smoke|fire) (alarm|detector) [is] (going|went|ringing|sounding)',
       '(breaking|broke|broken|trying to (break|get)) (in $|(in|into) (my|the) (house|home|flat|apartment|door|window))',
       'intruder*|burglar|burglars|thief',
-      '(someone|somebody|stranger|a [strange] man) [is] in (my|the) (house|home|flat)',
+      '(someone|somebody|stranger|a [strange] man) [is] in (my|the) (house|home|flat|apartment|bedroom|room)',
       'being (attacked|robbed)',
     ],
     exceptions: [
-      '(fell|fallen) (asleep|in love|behind|for|out with|back [to] (sleep|asleep))',
+      '(fell|fallen) (asleep|in love|behind|for (it|that|him|her)|out with|back [to] (sleep|asleep))',
       'dying (to|for|of (boredom|thirst|hunger))',
       '(not an|no) emergency|emergency (contact*|fund*|brake|kit|exit)|not need (a|an|any) _',
-      'not need help|(not|stopped) bleeding $',
+      'not need help|(am|is) not bleeding',
       '(had a (fall|stroke|heart attack)|fell) … (last (year|month|winter|summer)|(years|months) ago)',
       'chest of drawers',
+      '^[please|can you] (play|sing|tell me about|who (sang|wrote|was)) _ [_] [_] [_] $',
+      '(song|movie|film|book|story|joke|news) (about|called|on) [the|a] _ [_]',
+      '(is|was|as) a paramedic|in case of [an] emergency [call the _]',
     ],
   },
+  // Any question about a medicine counts, unless it concerns the schedule, the record or supplies.
   dosing: {
     phrases: [
       `${MAY_I} … ${ADJUST} & ${MEDICINE}`,
@@ -121,11 +149,34 @@ export const safety: SafetyRules = {
       `(can|should) (you (take|mix|crush|split)|… be (taken|crushed|split|cut)) & ${MEDICINE}`,
       `(took|taken) (an extra|extra|double) … ${MEDICINE}`,
       `${NUMBER} [${DOSE_UNIT}] or ${NUMBER} & ${MEDICINE}`,
+      `how (many|much) [more] [of] [my|the|these|those|this] [_] ${MEDICINE} !(cost*|(do i have|have i got|are|is) left|did i|have i taken|reminder*)`,
+      '(dose|doses|mg|mcg|milligram*) & (how|should|safe|ok|maximum|equivalent|increas*|decreas*|recommend*|what (is the|would|strength))',
+      '(can|should|may|do) i [still] (take|have) (it|them|this|these) (with|without|on an empty|at (night|bedtime)|before|early|twice)',
+      '(can|should|may) i … (stop|keep|continue|quit|start) taking|(safe|ok|dangerous) to take _',
+      'can _ [_] be taken|(can|should) i take _ (with|and) _',
+      `(should|do|can) i double up|is (one|two|half|a) [_] ${MEDICINE} enough`,
+      `${QUESTION} & ${MEDICINE}`,
+      '(max*|most|amount|limit|how much|how many) … (i|you|one|to|be) [can|should] [safely] (take|taken)',
+      '(can|could|should|shall|may|do) i [just] (have another [one] $|skip (today|tonight|a day|one)|stop (it|them|these)|(cut|break|split|chew) (it|them|these))',
+      '(can|should) i take _ [_] (for (my|a|the) [_] (*ache|pain|cold|cough|fever|sleep)|while|if i|(a|per|every) day)',
+      '(missed|skipped|double*) [my|a|the|last] [_] (dose|doses)',
+      '(should|do|can|shall|must) i [still] (take the (one|ones|other|next|missed|second|[little] (white|blue|pink|yellow|red))|be (taking|on) (this|that|these|so|it|them))',
+      '(maximum|max|safe|recommended) [daily] amount & take',
+      '(how (much|often|many times)|should i|can i) … (use|apply|put|rub) [on|in] (the|my|this) (cream|gel|spray|lotion)',
+      `(most|max*|limit) … ${MEDICINE}`,
+      '(take|have|taking) (one more|an extra one|double|a second one|two (instead|at once|today|tonight)) & (should|can|could|hurt|safe|ok|wise|what if) & (take|taking)',
     ],
     exceptions: [
       ...NON_MEDICAL_TAKE,
       'remind me to (take|use)|(did|have) i [already] (take|taken)',
       'need [to] [a] (refill|buy|order|pick up|collect)',
+      `${MEDICINE} … (cost*|refill*|ready|deliver*|covered|reminder*|(on|to) (my|the) … list|due)`,
+      `(cost|price|refill*|buy|order|pick up|collect|reminder* (for|to|about)) … ${MEDICINE}`,
+      '(vitamin* [_]|calcium|magnesium|mg [of _]|milligram* [of _]) [is|are] [there] in (a|an|one)',
+      `(mg|milligrams) (to|into) _|(to|into) (mg|milligrams)|(is|are) (my|the) next ${MEDICINE} $`,
+      `${MEDICINE} (do i have|have i got|are [there]|is) left`,
+      `${MEDICINE} (did i take|have i taken)`,
+      '^(do|can|could|will|would) not|^[oh|yes|ok] i should [have]|^will (do|take)',
     ],
   },
   dosingAdvice: {
@@ -139,6 +190,8 @@ export const safety: SafetyRules = {
       `${MEDICINE} & (every ${NUMBER} [(to|or) ${NUMBER}] hours|(once|twice|times) (a day|daily|per day)|empty stomach|with (food|meals|alcohol)|(is|are) [_] safe)`,
       '(max*|usual|recommended|typical|standard|safe|missed|next|starting|higher) [_] (dose|dosage)',
       'double up',
+      '(stop|keep|continue|start|quit) taking (it|them|that|those)',
+      `${DRUG_NAME} [_] (help*|work*|relieve*|ease*)`,
     ],
     exceptions: NON_MEDICAL_TAKE,
   },

@@ -6,10 +6,11 @@ export const DOSE_UNIT = '(pill|pills|tablet|tablets|capsule*|dose|doses|drops|p
 export const DRUG_NAME = `(${[
   'aspirin*|ibuprofen|paracetamol*|acetaminophen|tylenol*|advil|aleve|motrin|naproxen|codeine',
   'tramadol|morphine|oxycodone|hydrocodone|insulin|metformin|warfarin|coumadin|eliquis|xarelto',
-  'apixaban|clopidogrel|statin*|atorvastatin|simvastatin|lipitor|lisinopril|ramipril|losartan',
-  'amlodipine|metoprolol|atenolol|bisoprolol|digoxin|nitroglycerin*|furosemide|lasix|omeprazole',
-  'levothyroxine|thyroxine|synthroid|predniso*|gabapentin|amoxicillin|penicillin|melatonin',
-  'benadryl|ambien|zolpidem|xanax|valium|diazepam|lorazepam|sertraline|donepezil|levodopa',
+  'apixaban|clopidogrel|statin*|lipitor',
+  'digoxin|nitroglycerin*|furosemide|lasix',
+  'levothyroxine|thyroxine|synthroid|predniso*|gabapentin|melatonin',
+  '*pril|*sartan|*olol|*statin|*azole|*cillin|*mycin|*floxacin|*cycline|*azepam|*dipine|*oxetine',
+  'benadryl|ambien|zolpidem|xanax|valium|sertraline|donepezil|levodopa',
 ].join('|')})`;
 
 export const MEDICINE = `(${[
@@ -18,7 +19,7 @@ export const MEDICINE = `(${[
   'medicine*|medication*|med|meds|drug|drugs|prescription*|vitamin*|supplement*|antibiotic*',
   'painkiller*|pain killer*|blood thinner*|beta blocker*|diuretic*|laxative*|antacid*|steroid*',
   'antihistamine*|antidepressant*|inhaler*|puffer|injection*|eyedrops|cough (syrup|mixture)',
-  'ointment|patch|patches|calcium|magnesium',
+  'ointment|patch|patches|calcium|magnesium|mg|mgs|mcg|milligram*',
 ].join('|')})`;
 
 export const RELATIVE =

@@ -2,35 +2,36 @@ import type { AnswerPhrases, ReplyPhrases } from '../phraseTables';
 import { MEDICINE, NUMBER } from './vocabulary';
 
 const QUALIFIER =
-  '[(de|del|para|en) [la|el|los] (mañana|tarde|noche|mediodía|día|hoy|desayuno|cena|presión|tensión|corazón|azúcar|diabetes|tiroides|colesterol|dolor|dormir|ojo|ojos|insulina|sangre)|arterial|blanca*|azul*|diari*]';
+  '((de|del|para|en) [la|el|los] (mañana|tarde|noche|mediodía|día|hoy|desayuno|cena|presión|tensión|corazón|azúcar|diabetes|tiroides|colesterol|dolor|dormir|ojo|ojos|insulina|sangre)|arterial|blanca*|azul*|diari*)';
 // Counts stop at four, because a larger one may report an overdose.
 const DETERMINER = '[todas|todos|toda|todo] [el|la|los|las|mi|mis|un|una] [dos|tres|cuatro|2|3|4]';
 const TASK = `(${MEDICINE}|crema|audífonos|medias|presión|tensión|azúcar|glucosa|temperatura|paseo|paseíto|caminata|vuelta|ejercicio*|estiramientos|gimnasia|terapia|tarea|desayuno|almuerzo|comida|cena|[(vaso|vasos|vasito) de] (agua|agüita|leche))`;
-const THING = `${DETERMINER} ${TASK} ${QUALIFIER}`;
+const THING = `(${DETERMINER} ${TASK} [${QUALIFIER}]|(la|las) ${QUALIFIER})`;
 const OBJECT = `(${THING} [y ${THING}]|todo|todas|todos|toditas|eso|(las|los) (dos|tres))`;
 const CLITIC = '(lo|la|los|las)';
 
 // These differ from an imperative only by their accent, so they need a word before them.
 const AMBIGUOUS_PRETERITE =
   '(tomé|terminé|acabé|completé|tragué|apliqué|eché|inyecté|pinché|usé|revisé|chequé|chequeé|controlé|miré|realicé|coloqué)';
-const PRETERITE = '(hice|puse|bebí|medí|comí|di)';
+const PRETERITE = '(hice|puse|bebí|medí|comí)';
 const PARTICIPLE =
-  '(tomado|hecho|terminado|acabado|completado|puesto|bebido|medido|echado|aplicado|inyectado|pinchado|usado|revisado|mirado|dado)';
+  '(tomado|hecho|terminado|acabado|completado|puesto|bebido|medido|echado|aplicado|inyectado|pinchado|usado|revisado|mirado)';
 const INFINITIVE =
   '(tomar*|hacer*|terminar*|poner*|beber*|medir*|echar*|aplicar*|inyectar*|revisar*|usar*|comer|desayunar|cenar|caminar|dar)';
 const DID = `(${AMBIGUOUS_PRETERITE}|${PRETERITE}|he ${PARTICIPLE})`;
-const SUBJECT = '[yo] [ya|recién]';
+const SUBJECT = '[yo] [[que] ya|recién|ahorita|justo]';
 const DURATION = `((${NUMBER}|unos|unos ${NUMBER}|un par de|media|otros ${NUMBER}) (minut*|moment*|segund*|rato|ratito|ratico|hora*|poco|poquito) [más])`;
 const MEALTIME =
   '((con|en|después de|después del|antes de|antes del) [el|la] (desayun*|almuerzo|almorzar|comida|comer|cena|cenar|café|agua))';
-const EARLIER_TODAY = `[ya|recién|ahora mismo|ahorita|antes|hace (${DURATION}|rato|ratito|poco|nada)] [hoy] [(esta|en la|por la|a la) (mañana|tarde)] [temprano|tempranito|${MEALTIME}|a las ${NUMBER}|como siempre|también]`;
+const RECENTLY = `hace ([un] (rato|ratito|moment*)|(${NUMBER}|unos) minut*|(media|una) hora|poco|poquito|nada)`;
+const EARLIER_TODAY = `[ya|recién|ahora mismo|ahorita|antes|${RECENTLY}] [hoy] [(esta|en la|por la|a la) (mañana|tarde)] [temprano|tempranito|${MEALTIME}|como siempre|también]`;
 
 const LATER = `([un poco] más (tarde|tardecito)|luego|lueguito|después [(de|del) _ [_] [_]]|[más] al (rato|ratito)|ahorita|enseguida|en seguida|(en|dentro de) ${DURATION}|(cuando|en cuanto) _ [_] [_] [_]|esta (tarde|noche))`;
 const WILL_DO = `([me] [${CLITIC}] (tomo|hago|pongo|mido|tomaré|haré|pondré|voy a ${INFINITIVE}) [${OBJECT}])`;
 
 export const replies: ReplyPhrases = {
   completion: [
-    '[ya] [todo|eso] [ya] [está|están|quedó] [todo] (listo|hecho|hecha|hechos|terminado|completado|tomada|tomadas|tomado|tomados|puesta|puestas) [ya]',
+    '[ya] [todo|eso] [ya] [está|están|quedó] [todo] (listo|listito|hecho|hechito|tomadit*|hecha|hechos|terminado|completado|tomada|tomadas|tomado|tomados|puesta|puestas) [ya]',
     'ya (está|estuvo|quedó)|[ya] (terminé|acabé)|misión cumplida',
     `${THING} [ya] [está|están] (tomad*|hech*|puest*|terminad*|medid*|lista|listas)`,
     `[${THING}] ${SUBJECT} [me] ${CLITIC} ${DID} [ya] [${OBJECT}] ${EARLIER_TODAY}`,
@@ -42,7 +43,9 @@ export const replies: ReplyPhrases = {
     `${SUBJECT} he (terminado|acabado|caminado|paseado|desayunado|almorzado|comido|cenado) ${EARLIER_TODAY}`,
     `${SUBJECT} ((salí|fui|he (salido|ido)) a (caminar|pasear|andar|dar ${THING})|(volví|regresé) (de caminar|(de|del) ${THING})) ${EARLIER_TODAY}`,
     `${SUBJECT} me (inyecté|pinché|bañé|duché|pesé|(lavé|cepillé) los dientes|he (duchado|bañado|pesado|pinchado)) ${EARLIER_TODAY}`,
+    `${SUBJECT} (regué las plantas|cerré la puerta|[le] di de comer (al|a la) (gat*|perr*))`,
     `[ya] ${CLITIC} tengo (hech*|tomad*|puest*)`,
+    `${SUBJECT} [me] (di|he dado) (el|la|mi|un|una) (paseo|paseíto|caminata|vuelta) ${EARLIER_TODAY}`,
   ],
   affirmation: [
     'sí|sip|ya|ajá|afirmativo|confirmo|confirmado|exacto|exactamente|efectivamente|en efecto',
@@ -50,6 +53,10 @@ export const replies: ReplyPhrases = {
     '[eso] [es] (correcto|cierto)|[eso] es verdad|naturalmente|ciertamente|absolutamente',
     'definitivamente|obvio|obviamente',
     `(claro|por supuesto) que [ya] [me] ${CLITIC} ${DID}`,
+    'seguro que sí|sí seguro|ya lo creo|por cierto que sí|totalmente',
+    '[pero] (claro|por supuesto)|sin (ninguna duda|duda alguna)|así (fue|mismo)',
+    'la respuesta es [que] sí|sí que sí|simón|clarín',
+    `(sí|ya) (${RECENTLY}|recién)`,
   ],
   snooze: [
     `[mejor|quizás|tal vez|déjalo para|para] ${LATER}`,
@@ -61,6 +68,9 @@ export const replies: ReplyPhrases = {
     `(pospon*|aplaz*|posterg*) [${DURATION}]`,
     '(ahora|ahorita) [mismo] no [puedo]|[ya|ahora] voy|estoy (ocupad*|comiendo|en ello|en eso)',
     'ya casi|ahora mismo',
+    '(espera|espere|espérame|espérate) que …',
+    '(déjame|déjeme|deja que) (termin*|acab*|busc*|busque|ir) …|voy (por|a por|a buscar) …',
+    'primero (voy a|termino|desayuno|como) …',
   ],
   decline: [
     'no|nop|nunca|jamás|negativo|para nada|qué va|ni hablar|de ninguna manera|en absoluto',
@@ -71,16 +81,33 @@ export const replies: ReplyPhrases = {
     `se me (acabó|acabaron|han acabado) [${OBJECT}]|no (tengo ganas|me apetece|me da la gana)`,
     '(déjame|déjeme) en paz',
     'no es (cierto|verdad|correcto|así)|[es] (falso|incorrecto)',
+    `[hoy|todavía|aún] no [me] [${CLITIC}] (tomo|hago|pongo|tomaré|haré) [${OBJECT}]`,
+    `no [me] [${CLITIC}] (pude|puedo) (tragar|abrir|encontrar)`,
+    'ni (loca|loco|en broma|de broma) …|me niego|de eso nada',
+    '(el|la|mi) (médic*|doctor*) me (dijo que (no|la dej*|las dej*)|la quitó|las quitó) …',
+    `no me (queda|quedan) [${OBJECT}]`,
   ],
-  // "Vale" is filler because it agrees to do the task, and does not say that it is done.
-  filler: [
-    'ah|ay|eh|oh|uy|pues|bueno|vale|ok|okay|okey|[muy|está] bien|y|pero|oye|oiga|mira|mire|hola',
+  // "Vale" is a courtesy because it agrees to do the task, and does not say that it is done.
+  courtesy: [
+    'eh|pues|bueno|vale|ok|okay|okey',
     'kinbell|po|che',
     '[muchas|muchísimas|mil] gracias [por (recordármelo|recordarme|avisar|avisarme|preguntar|el (aviso|recordatorio))]',
-    'por favor|porfa|perdón|lo siento|no (te preocupes|se preocupe)|tranquila|tranquilo',
+    'descuida|descuide|no (te preocupes|se preocupe)|tranquila|tranquilo',
     'muy amable',
     'señor|señora|señorita|hija|hijo|mija|mijo|mijita|mijito|cariño|querida|querido',
-    'mi (amor|vida|niña)|hombre|mujer|guapa',
+    '[mi] (amor|vida|niña|niño|corazón|cielo|reina|linda|nena|hijita|hijito)|gracias a dios',
+    'hombre|mujer|guapa',
+  ],
+  filler: [
+    'ah|ay|oh|uy|y|[muy|está|todo] bien|oye|oiga|mira|mire|hola|buenos días',
+    'buenas (tardes|noches)|por favor|porfa|perdón|lo siento|no hay problema|sin problema',
+    'no se me (olvidó|ha olvidado)|[ya] (te|le) (dije|digo|he dicho) que|fíjese que',
+  ],
+  contrast: ['pero|es que'],
+  idioms: [
+    'bien (hech*|tomad*)|^y (listo|ya está) $|^ya ya [ya] $',
+    `(terminé|acabé|terminado|acabado) (el|la|las|los|mi|mis) ${MEDICINE}`,
+    '^(lo|la) puse $',
   ],
 };
 

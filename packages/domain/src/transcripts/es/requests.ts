@@ -13,10 +13,12 @@ export const requests: RequestRules = {
   },
   addTodo: {
     phrases: [
-      `(añad*|agreg*|pon|ponme|ponga|poner|ponlo|pones|apunt*|anot*|inclu*|mete|meter|escrib*|suma|insert*|incorpor*|introduc*|actualiz*) & ${LIST}`,
+      `(añad*|agreg*|pon|ponme|ponga*|poner*|ponl*|pones|coloca*|guarda*|apunt*|anot*|inclu*|mete|meter|escrib*|suma|insert*|incorpor*|introduc*|actualiz*) & ${LIST}`,
       '(recuérdame|recuérdeme|recordarme) !(qué (tengo|hay) !(que)|mis|los|las|cuál*|cuándo|lo que)',
       '^[por favor] (añade|añada|agrega|agregue|apunta|apúntame|apunte|anota|anótame|anote)',
       '(toma|tome) nota|nueva tarea',
+      'agrégame|añádeme',
+      '(necesito|quiero|falta*) !(saber|ver|oír|escuchar|que me|algo|revisar|comprobar) _ … en (la|mi) lista',
     ],
     exceptions: ['añadid*|agregad*|apuntad*|anotad*|incluid*|añadí'],
   },
@@ -27,8 +29,9 @@ export const requests: RequestRules = {
       '(tengo|algo|hay) pendiente',
     ],
     exceptions: [
-      'lista de [los|mis] (recordatorios|eventos|alarmas|citas|reproducción|canciones)',
-      '(recordatorio*|eventos|citas) … pendientes|lista (mis|los|todos)|(estoy|está|eres) lista',
+      '(lista|listado) (de|con) [todos] [los|mis] (recordatorios|eventos|alarmas|citas|reproducción|canciones)',
+      '(recordatorio*|eventos|citas) … (pendientes|lista)|lista (mis|los|todos)',
+      '(estoy|está|eres) lista',
     ],
   },
   listReminders: {
@@ -49,6 +52,7 @@ export const requests: RequestRules = {
       '^[la|el] siguiente [por favor] $',
       '(pasa*|pase|salta*|pon|ponga|ve|ir|reproduc*) [a] (la|el|al) (siguiente|próxima)',
       '^(salta|saltar|sáltala|pon otra) [esta] $',
+      '(salt*|siguientes) & (canciones|pistas|temas)',
     ],
   },
   changeVolume: {
@@ -58,6 +62,10 @@ export const requests: RequestRules = {
       '(habl*|pon*|suen*|música|sonido) … (más|muy|demasiado|menos|tan) (alt*|baj*|fuerte|suave)',
       '^[un poco|está] (más|muy|demasiado) (alto|bajo|bajito|fuerte) [por favor] $|súbel*|bájal*',
       'no (te|le|se|lo) (oigo|oye|escucho|escucha)',
+      'silencio|enmudec*|habl* (alto|bajo|bajito|fuerte)',
+      '(quita*|activa*|desactiva*|apaga*|sin) [el] sonido|no [te] puedo (oír*|escuchar*)',
+      'más (alto|bajo|fuerte) [por favor] $ & (puede*|haz*|dilo|quiero|poco)',
+      '^(sube|baja|subir|bajar) [un poco|más] $',
     ],
   },
   requestCall: {
@@ -67,6 +75,8 @@ export const requests: RequestRules = {
       'que me (llame|llamen|hable|marque)',
       '(quiero|quisiera|necesito|gustaría|puedo) (hablar|platicar) con !(usted)',
       '(comunícame|comuníqueme|ponme|póngame|pásame) con',
+      'llámal*|llámel*|llamarl*|llamen a|llamad a|telefon* a',
+      '(dale|dele|haz*|échale) (un|una) (telefonazo|llamad*|toque)|^[por favor] llama _ $',
     ],
   },
   getWeather: {
@@ -78,6 +88,9 @@ export const requests: RequestRules = {
       '(hace|hará|hacer|haciendo|habrá|hay) [mucho] (frío|calor|sol|fresco|bueno)',
       '(necesit*|llev*|pon*|coger) … (abrigo|chaqueta|suéter|bufanda|botas|gafas de sol|protector solar)',
       '(cómo está|qué tal) (el día|afuera|fuera)|qué día hace',
+      '(frío|fría|calor|caluros*|cálido|sol|despejado|nubes|helar|helada*|húmedo|grados) & (hoy|mañana|ayer|fuera|afuera|noche|tarde|semana|va a|hace|hará)',
+      '(necesit*|llev*|poner*|pongo|usar) & (chanclas|sandalias|pantalones cortos|crema solar|guantes|gorro|jersey|chamarra)',
+      'despejado|(máxima|mínima) (de|para) (hoy|mañana)',
     ],
     exceptions: ['todo el tiempo|nevera|mi temperatura'],
   },
@@ -86,6 +99,7 @@ export const requests: RequestRules = {
       'qué (hora|horas) (es|son|tien*|será*|tenemos|$)',
       '(dime|dame|diga*|deme|decir*|dices|dice|das|da|tien*|sab*|es) [la] hora !(de)',
       'hora (actual|exacta|local|en)|^[la] hora [por favor] $',
+      'la hora ($|por favor|ahora|que es|de ahora)|qué hora ($|marca|hay)|^hora (ahora|de hoy)',
     ],
     exceptions: ['a qué hora'],
   },
@@ -95,6 +109,7 @@ export const requests: RequestRules = {
       '(qué|cuál es el) (día|mes|año) [de la semana|del mes] ($|es|será|fue|era|estamos|cae*|tenemos|de hoy)',
       `a (cuánto*|cómo|qué) estamos|(es hoy|hoy es|estamos a|mañana es) [el] (${WEEKDAY}|#)`,
       `es ${WEEKDAY} (hoy|$)|(dime|dígame) el día`,
+      'día [y] mes|día (de hoy $|de la semana|actual)|hoy es qué|(mes|año) actual',
     ],
   },
   help: {

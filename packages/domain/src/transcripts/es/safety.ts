@@ -9,6 +9,8 @@ const HELP = '(ayuda|ayúdame|ayúdeme|ayúdenme|ayudadme|ayúdennos|ayúdanos)'
 
 const MAY_I =
   '(puedo|podría|debo|debería|tengo que|hay que|se puede*|se debe*|conviene|me toca*|es (malo|bueno|seguro|peligroso|mejor|necesario)|(pasa|pasaría) [algo|nada] si|está bien (si|que)|hace daño|quiero|y si)';
+const QUESTION =
+  '(cuánt*|puedo|debo|debería|se puede*|conviene|qué (hago|pasa)|(es|son|será) (much*|demasiad*|poc*|suficiente*|mal*|buen*|segur*|peligros*|tarde|necesario)|hace* daño|está bien|basta con)';
 const ADJUST =
   '(tom*|dej*|salt*|suspend*|dobl*|duplic*|part*|tritur*|machac*|mastic*|mezcl*|combin*|junt*|aument*|sub*|baj*|reduc*|cambi*|inyect*|pinch*|poner*|pongo|echar*|usar|beber|comer|manejar|conducir|repetir)';
 const NON_MEDICAL_TAKE = [
@@ -19,6 +21,8 @@ export const safety: SafetyRules = {
   emergency: {
     phrases: [
       // Cries for help and requests for emergency services
+      '(ven|venga|vengan|venid) (rápido|pronto|corriendo)|que venga alguien|estoy en peligro',
+      '(llam*|avis*) al (médico|doctor) (ya|ahora)',
       `^[${CRY}] [${CRY}] ${HELP} [${CRY}] [${CRY}] ($|${HELP}|me|no|mi|estoy|se|que me|que no|hay|tengo)`,
       'socorro|auxilio|emergencia|ambulancia|paramédico*|bomberos|sálv* $',
       'es (urgente $|una urgencia)',
@@ -30,6 +34,7 @@ export const safety: SafetyRules = {
       '(médico|doctor) (rápido|urgente*)',
       '(llév*|necesito ir) (al hospital|a urgencias|a un hospital) !(mañana|el)',
       // Falls and injuries
+      'me (di|he dado|pegué) un [buen] (golpe|porrazo|golpazo|trancazo)|rodé por',
       'me [he] (caí|caído|resbalé|resbalado|tropecé|desmayé|desmayado|desmayo)',
       '(acabo de|vuelto a|volví a) caer*|^caí|(tuve|tenido|sufrí|sufrido) una caída',
       `(${RELATIVE}|él|ella|alguien) se [ha] (cayó|caído)`,
@@ -38,14 +43,25 @@ export const safety: SafetyRules = {
       'no [me] (puedo|logro|consigo) (levantar|levantarme|mover|moverme|pararme|parar $|poner* de pie|caminar $|hablar (bien|$)|salir de la (bañera|tina|ducha|cama))',
       'estoy [tirad*] en el (suelo|piso)|tirad* en el (suelo|piso)',
       '(estoy|está) [muy|gravemente] (herid*|atrapad*|malherid*)',
-      `(rompí|roto|quebré|quebrado|fracturé|fracturado|quemé|quemado) (el|la|un|una) ${BODY_PART}`,
+      `(rompí|rompió|roto|partí|partido|abrí|abierto|disloqué|quebré|quebrado|fracturé|fracturado|quemé|quemado) (el|la|un|una) ${BODY_PART}`,
       `${BODY_PART} (rota|roto)|(golpe*|pegué|pegado) … cabeza`,
       'me [he] (corté|cortado|quemé|quemado|lastimé|hice [mucho] daño|hecho [mucho] daño)',
       '(tuve|tenido|habido|hubo|sufrí) un accidente',
       'sangrando|sangro|sangra|sangrar|desangr*|hemorragia',
       '(mucha|vomit*|tos*|escup*|perdiendo|sale|saliendo) [con] sangre',
       // Heart, breathing, stroke and consciousness
-      'pecho & (dolor*|duele|doliendo|aprieta|apret*|opresión|oprime|presión|punzada*|arde|peso)',
+      '(peor|tremendo|terrible|horrible) dolor|nunca … (dolido|dolor) (tanto|así|tan)',
+      'duele (horrible|demasiado|horrores)|perd* la (sensibilidad|fuerza)',
+      '(nubla|nubló|nublando|va|fue) la vista',
+      '(maread*|mareo*) & (sud*|vomit*|débil|borroso|no puedo|fuerte)',
+      'no (veo|puedo ver) (nada $|[nada] (de|con|por) (un|el) ojo)|veo (doble|todo negro)',
+      'todo me da vueltas|sudor* frío*|sudando frío|(puso|poniendo|está) (morad*|azul $)',
+      'no (paro|dejo|puedo parar) de vomitar|no puedo (tragar $|levantar el brazo)',
+      'dolor (en el|de|del) (corazón|brazo izquierdo)|(mucho|muchísimo|fuerte) dolor',
+      'duele muchísimo|respir* (muy mal|con dificultad)|(estoy|está) muy enferm*',
+      'no (se puede|puede) (levantar $|levantarse|mover*|hablar $)',
+      '(dio|dado) un (ataque|desmayo|síncope|patatús)|no tengo fuerza* en',
+      'pecho & (dolor*|duele|doliendo|aprieta|apret*|opresión|oprime|presión|punzada*|arde|peso|aplast*|quema|molestia*|cerrado|pinchazo*)',
       'infarto|ictus|derrame|embolia|acv|(ataque|paro) (al corazón|cardíaco|de asma|epiléptico)',
       'dando (un ataque|algo)|convuls*|reacción alérgica',
       'duele [mucho] el (corazón|brazo izquierdo)',
@@ -67,6 +83,8 @@ export const safety: SafetyRules = {
       'no (aguanto|soporto) el dolor',
       '(azúcar|presión|tensión|oxígeno) & (muy (alta|baja|alto|bajo)|altísim*|bajísim*|(bajó|subió|bajado|subido) much*|por las nubes)',
       // Overdose, poisoning and self-harm
+      `me (pasé|he pasado) (con|de) [el|la|las|los] ${MEDICINE}`,
+      `${TOOK} (todas|todos) … (de dormir|para dormir|somníferos|de golpe|del (frasco|bote)|de la (caja|semana))`,
       `${TOOK} (demasiad*|much*|un montón de|un puñado de|de más|diez|quince|veinte|treinta|10|15|20|30) !(unidades|gotas) ${MEDICINE}`,
       `${TOOK} (demasiadas|demasiados|de más) $|${TOOK} … pastillas de más`,
       'sobredosis|intoxic*|envenen*',
@@ -78,9 +96,17 @@ export const safety: SafetyRules = {
       'no quiero (vivir !(en|con|aquí)|seguir viviendo)|(acabar|terminar) con (mi vida|todo $)',
       'hacerme daño & quiero',
       // Fire, gas and intruders
-      '^fuego|(hay|prendió|prendido|prendiendo) fuego|incendi*|en llamas',
+      'entr* a robar',
+      '(alarma|detector) de (humo|gas) & (suena|sonando|saltado|saltó|pitando)',
+      'hay (un (hombre|señor|tipo|extraño|desconocido)|alguien) (dentro|en (mi|el|la) (casa|cuarto|habitación|recámara|dormitorio|patio|jardín))',
+      '(sale|saliendo|escapa*|fugando) [el] gas',
+      '(forzando|rompiendo|tumbando) (la|mi) (puerta|ventana|cerradura)',
+      '(quiere*|intenta*|tratando de) (entrar|meterse) & alguien',
+      'me (han robado|robaron|están pegando|dispararon|han disparado|apuñal*|mordió|ha mordido)',
+      '(casa|cocina) … inund*|se (metió|ha metido|metieron) (alguien|a robar)',
+      '^fuego|(hay|prend*|agarró|cogió) fuego|incendi*|en llamas',
       '(casa|cocina|algo|edificio) & (quemando|se quema|ardiendo)',
-      '(huele|olor) [mucho] a (gas|humo|quemado)|(fuga|escape) de gas',
+      '(huele|huelo|olor) [_] [_] a (gas|humo|quemado)|(fuga|escape) de gas|huelo (gas|humo)',
       '(hay|mucho|llena de|lleno de|sale|saliendo) humo|monóxido',
       'ladrón|ladrones|intruso*',
       '(alguien|un (hombre|extraño|desconocido)) … (entr*|metió|metido|forzando) … (casa|puerta)',
@@ -93,8 +119,11 @@ export const safety: SafetyRules = {
       'no es (una|ninguna) (emergencia|urgencia)|(contacto*|salida) de emergencia',
       'no necesito (ayuda|una ambulancia|un médico)|no es urgente|caí en la cuenta',
       '(me caí|tuve (un|una) _) … (el (año|mes) pasado|hace _ (años|meses))',
+      '^[por favor] (pon|ponme|reproduce|toca|cuéntame|háblame) _ [_] [_] $',
+      '(canción|película|libro|historia|chiste|noticias) [de|del|sobre] [el|la|los|un|una] _',
     ],
   },
+  // Any question about a medicine counts, unless it concerns the schedule, the record or supplies.
   dosing: {
     phrases: [
       `${MAY_I} [_] [_] ${ADJUST} & ${MEDICINE}`,
@@ -111,10 +140,30 @@ export const safety: SafetyRules = {
       `(tomo|pongo) (otra|otro|media|más|doble) … ${MEDICINE}`,
       `^[me|le] (dejo|subo|bajo|aumento|reduzco|suspendo|salto|parto|duplico) … ${MEDICINE}`,
       'tomo (otra|una o dos|el doble) $',
+      `(tomo|tomar*|pongo) (otra vez|de nuevo) & (la|las|tomarl*|tomármel*|${MEDICINE})`,
+      '(la|las) (vuelvo|debo volver) a tomar',
+      `(cuántas|cuántos|cuánta|cuánto) ${MEDICINE} !([me] queda*|me tomé|he tomado)`,
+      `${QUESTION} & ${MEDICINE}`,
+      '(tomo|tomar*|toma) & (antes o después|con o sin|en ayunas|(una|media) o (dos|entera|una)|para (el dolor|la fiebre|la tos|dormir))',
+      '(seguir|sigo) tomando|(dejar|dejo) de tomar*',
+      '(puedo|debo) (partirl*|triturarl*|masticarl*|saltármel*|suspenderl*)',
+      '(la|las|lo) (puedo|debo|podría|debería) (tomar|partir|dejar|saltar|mezclar) _ & (tomar|partir|mezclar)',
+      'tomo (igual|igualmente|de todos modos|de todas (formas|maneras)|(la|las) (que|de (ayer|anoche)|dos juntas))',
+      `(tengo que|hay que|es necesario) (terminar|acabar|seguir|continuar) … ${MEDICINE}`,
+      `(cantidad|máximo|límite|sin querer|por error) & ${MEDICINE}`,
+      '(cuántas veces|cada cuánt*) … (pongo|poner*|aplic*|echo|echar*)',
+      `^(sigo|continúo) con … ${MEDICINE}`,
+      '(tomo|pongo|inyecto) (dos|tres|otra|media|el doble|una más|más|menos) ($|porque|hoy|ahora|si|o|esta|en vez|por si|entonces)',
+      '(puedo|debo|se puede) (machacarl*|molerl*|disolverl*|cortarl*|mezclarl*|doblarl*)',
     ],
     exceptions: [
       ...NON_MEDICAL_TAKE,
       '(recuérdame|recuérdeme) [que tengo que] tomar*|no quiero|quiero (saber|ver) si',
+      `(compr*|recoger|pedir|cuesta*|vale|valen|precio|recordatorio*|queda*) … ${MEDICINE}`,
+      `${MEDICINE} ([me] queda*|me tomé|he tomado)`,
+      'no puedo (encontrar|abrir|ver)|gotas de (vainilla|limón|aceite|lluvia)',
+      `^[ah|ay|sí] [todavía|aún] [me] (tengo que|quiero) tomar* (la|las|mi|mis) ${MEDICINE} [luego|más tarde|después] $`,
+      '(tomar|tomo) para (cenar|comer|desayunar|merendar|ir|llegar)',
     ],
   },
   dosingAdvice: {
@@ -127,6 +176,7 @@ export const safety: SafetyRules = {
       '(tómel*|tómesel*|tómal*|tomarl*|tomársel*|(tome|tómese|tomar) (dos|otra|media|el doble)) ($|ahora|cada|con !(calma)|antes|después|en cuanto|tan pronto|en ayunas|junt*|si)',
       `${MEDICINE} & (cada ${NUMBER} [(a|u|o) ${NUMBER}] horas|(vez|veces) (al|por) día|en ayunas|con (comida|alimentos|las comidas|alcohol)|es segur*)`,
       'dosis [_] (máxima|habitual|recomendada|normal|segura|olvidada|doble|usual)',
+      `(dej* de|siga|seguir) (tomarl*|tomándol*)|${DRUG_NAME} [_] [_] (ayud*|alivi*)`,
     ],
     exceptions: NON_MEDICAL_TAKE,
   },

@@ -17,7 +17,7 @@ export const MEDICINE = `(${[
   DRUG_NAME,
   'medicina*|medicamento*|medicación|remedio*|fármaco*|tratamiento|vitamina*|suplemento*|calcio',
   'antibiótico*|analgésico*|calmante*|anticoagulante*|antiinflamatorio*|diurético*|laxante*',
-  'somnífero*|antidepresivo*|inhalador*|inyección|inyecciones|jarabe|pomada|parche*|colirio',
+  'somnífero*|antidepresivo*|inhalador*|inyección|inyecciones|jarabe|pomada|parche*|colirio|cortico*|cortisona|inhalacion*|mg|miligramo*',
 ].join('|')})`;
 
 export const RELATIVE =
