@@ -1,3 +1,4 @@
+import { toNotifeeText } from '@kinbell/native/adapters/notifeeText';
 import notifee, {
   AlarmType,
   AndroidCategory,
@@ -17,8 +18,8 @@ export const ALARM_CHANNEL_ID = 'reminders-v1';
 function buildNotification(alarm: Alarm, source: 'trigger' | 'app'): Notification {
   return {
     id: alarm.id,
-    title: alarm.title,
-    body: alarm.body,
+    title: toNotifeeText(alarm.title),
+    body: toNotifeeText(alarm.body),
     data: { source },
     android: {
       channelId: ALARM_CHANNEL_ID,
@@ -27,7 +28,6 @@ function buildNotification(alarm: Alarm, source: 'trigger' | 'app'): Notificatio
       visibility: AndroidVisibility.PUBLIC,
       pressAction: { id: 'default' },
       fullScreenAction: { id: 'default' },
-      lightUpScreen: true,
       loopSound: true,
       ongoing: true,
       autoCancel: false,
