@@ -17,7 +17,7 @@ const ES_MODULE_PACKAGES = [
 export default {
   preset: 'jest-expo/android',
   testEnvironment: 'node',
-  roots: ['<rootDir>/test/acceptance'],
+  roots: ['<rootDir>/test/acceptance', '<rootDir>/test/native'],
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
