@@ -65,7 +65,7 @@ function TabletStatus(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: 4 },
+  header: { gap: 2, paddingTop: 4 },
   row: { alignItems: 'center', flexDirection: 'row', gap: 12, justifyContent: 'space-between' },
   switcher: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: 6 },
   name: { flexShrink: 1 },

@@ -2,6 +2,8 @@ import { defineMessages } from '@kinbell/domain';
 
 export const adviceMessages = defineMessages({
   en: {
+    enterCode: "Enter the tablet's code",
+    chooseRecipients: 'Choose who is told',
     unpaired: "Reminders can't ring without a tablet",
     unpairedAdvice:
       "Open Kinbell on a tablet. The circle's owner then enters its code in this app.",
@@ -28,6 +30,8 @@ export const adviceMessages = defineMessages({
     noRecipientsAdvice: '{{name}} can choose who sees confirmations under More, in Members.',
   },
   es: {
+    enterCode: 'Escribir el código',
+    chooseRecipients: 'Elegir a quién avisar',
     unpaired: 'Sin tableta, los recordatorios no suenan',
     unpairedAdvice:
       'Abre Kinbell en una tableta. Quien administra el círculo escribe su código en esta aplicación.',
@@ -55,6 +59,8 @@ export const adviceMessages = defineMessages({
     noRecipientsAdvice: '{{name}} puede elegir quién ve las confirmaciones en Más, Miembros.',
   },
   zh: {
+    enterCode: '输入配对码',
+    chooseRecipients: '选择通知谁',
     unpaired: '没有平板，提醒不会响',
     unpairedAdvice: '请在平板上打开 Kinbell，再由关爱圈的管理员在本应用中输入配对码。',
     offline: '平板从{{when}}起离线',

@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sun from 'lucide-react-native/icons/sun';
 import { type ReactElement, useState } from 'react';
 
+import { VerifyEmailBanner } from '../account/VerifyEmailBanner';
 import { MissedCalls } from '../calls/MissedCalls';
 import { useCircle, useMembership } from '../circles/CircleContext';
 import { AdviceBanners } from '../dashboard/AdviceBanners';
@@ -42,6 +43,7 @@ export function DashboardScreen(): ReactElement {
       {seesConfirmations && <MissedBanners />}
       <AdviceBanners />
       <MissedCalls />
+      <VerifyEmailBanner />
       {seesConfirmations ? (
         <DayHeading title={t('today')} occurrences={occurrences} />
       ) : (
