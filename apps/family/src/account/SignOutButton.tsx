@@ -1,15 +1,17 @@
+import { selectHasUnsentTodos } from '@kinbell/client';
 import { Button, useMessages } from '@kinbell/ui';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
 
 import { RequestDialog } from '../layout/RequestDialog';
 import { accountMessages } from '../locales/accountMessages';
-import { useCore } from '../state/hooks';
+import { useCore, useFamilySelector } from '../state/hooks';
 import { signOut } from './session';
 
 export function SignOutButton(): ReactElement {
   const core = useCore();
   const t = useMessages(accountMessages);
+  const hasUnsentTodos = useFamilySelector(selectHasUnsentTodos);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -22,7 +24,7 @@ export function SignOutButton(): ReactElement {
       {isConfirming && (
         <RequestDialog
           title={t('signOutTitle')}
-          message={t('signOutMessage')}
+          message={t(hasUnsentTodos ? 'signOutUnsentMessage' : 'signOutMessage')}
           confirmLabel={t('confirmSignOut')}
           sendRequest={() => signOut(core)}
           onClose={() => setIsConfirming(false)}

@@ -8,8 +8,9 @@ export const accountMessages = defineMessages({
     languageHint: 'For this app and your emails. The tablet has its own setting.',
     signOut: 'Sign out',
     signOutTitle: 'Sign out of this phone?',
-    signOutMessage:
-      'This phone stops showing alerts. Any change that is still waiting to be sent will be lost.',
+    signOutMessage: 'This phone stops showing alerts. You still get them by email.',
+    signOutUnsentMessage:
+      "Some of your to-do changes haven't been sent yet. They are lost if you sign out now.",
     confirmSignOut: 'Yes, sign out',
     deleteAccount: 'Delete account',
     deletionWarning:
@@ -33,8 +34,9 @@ export const accountMessages = defineMessages({
     languageHint: 'Para esta aplicación y tus correos. La tableta tiene su propio ajuste.',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión en este teléfono?',
-    signOutMessage:
-      'Este teléfono dejará de mostrar avisos. Se perderán los cambios que aún no se hayan enviado.',
+    signOutMessage: 'Este teléfono dejará de mostrar avisos. Seguirás recibiéndolos por correo.',
+    signOutUnsentMessage:
+      'Algunos cambios en tus tareas aún no se han enviado. Se perderán si cierras sesión ahora.',
     confirmSignOut: 'Sí, cerrar sesión',
     deleteAccount: 'Eliminar cuenta',
     deletionWarning: 'Tu cuenta se elimina y sales de todos tus círculos. No se puede deshacer.',
@@ -57,7 +59,8 @@ export const accountMessages = defineMessages({
     languageHint: '用于本应用和发给你的邮件。平板的语言需另行设置。',
     signOut: '退出登录',
     signOutTitle: '要在这部手机上退出登录吗？',
-    signOutMessage: '这部手机将不再显示通知，尚未发送的修改会丢失。',
+    signOutMessage: '这部手机将不再显示通知，你仍会收到通知邮件。',
+    signOutUnsentMessage: '你的部分待办修改尚未发送，现在退出登录会丢失。',
     confirmSignOut: '确定退出',
     deleteAccount: '注销账号',
     deletionWarning: '你的账号会被删除，并退出所有关爱圈。此操作无法撤销。',
