@@ -1,29 +1,20 @@
-import {
-  type Call,
-  formatTime,
-  getLocalDate,
-  getLocalDay,
-  MINUTE_MS,
-  toInstant,
-} from '@kinbell/domain';
-import { Banner, useClockValue, useLocale, useMessages } from '@kinbell/ui';
+import { type Call, formatTime, getLocalDay, toInstant } from '@kinbell/domain';
+import { Banner, useMessages } from '@kinbell/ui';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import type { ReactElement } from 'react';
 
 import { useCircle } from '../circles/CircleContext';
 import { callMessages } from '../locales/callMessages';
-import { useCore } from '../state/hooks';
+import { useTabletTime } from '../time/useTabletTime';
 import { useListMissedCallsQuery } from './callQueries';
 
 const MAX_LISTED_CALL_COUNT = 3;
 
 /** Counts the calls that the tablet missed today and lists the latest. Empty without any. */
 export function MissedCalls(): ReactElement | null {
-  const { clock } = useCore();
-  const { id: circleId, members, seniorName, timezone } = useCircle();
-  const locale = useLocale();
+  const { id: circleId, members, seniorName } = useCircle();
+  const { today, timezone, locale } = useTabletTime();
   const t = useMessages(callMessages);
-  const today = useClockValue(clock, MINUTE_MS, nowMs => getLocalDate(nowMs, timezone));
   const { startMs, endMs } = getLocalDay(today, timezone);
   const range = { from: toInstant(startMs), to: toInstant(endMs) };
   const { currentData: missedCalls } = useListMissedCallsQuery({ circleId, range });
