@@ -21,6 +21,7 @@ import { Screen } from '../layout/Screen';
 import { ScreenList } from '../layout/ScreenList';
 import { dashboardMessages } from '../locales/dashboardMessages';
 import { useFamilyNavigation } from '../navigation/routes';
+import { RoutineRuns } from '../routines/RoutineRuns';
 import { useFamilySelector } from '../state/hooks';
 import { useTabletTime } from '../time/useTabletTime';
 
@@ -77,6 +78,7 @@ export function DashboardScreen(): ReactElement {
       )}
       {seesConfirmations ? (
         <>
+          <RoutineRuns />
           <WeekCard />
           <RecentConfirmations />
         </>
