@@ -14,6 +14,7 @@ export * from './i18n/format';
 export * from './i18n/locale';
 export * from './i18n/messages';
 export * from './notifications/notification';
+export * from './photos/photo';
 export * from './platform/platform';
 export * from './reminders/generateOccurrences';
 export * from './reminders/occurrence';

@@ -8,6 +8,7 @@ import { createHistoryApi, type HistoryApi } from './historyApi';
 import type { HttpClient } from './httpClient';
 import { createMediaApi, type MediaApi } from './mediaApi';
 import { createOccurrenceApi, type OccurrenceApi } from './occurrenceApi';
+import { createPhotoApi, type PhotoApi } from './photoApi';
 import { createReminderApi, type ReminderApi } from './reminderApi';
 import { createRoutineApi, type RoutineApi } from './routineApi';
 import { createTodoApi, type TodoApi } from './todoApi';
@@ -23,6 +24,7 @@ export interface Api {
   history: HistoryApi;
   media: MediaApi;
   occurrences: OccurrenceApi;
+  photos: PhotoApi;
   reminders: ReminderApi;
   routines: RoutineApi;
   todos: TodoApi;
@@ -40,6 +42,7 @@ export function createApi(http: HttpClient): Api {
     history: createHistoryApi(http),
     media: createMediaApi(http),
     occurrences: createOccurrenceApi(http),
+    photos: createPhotoApi(http),
     reminders: createReminderApi(http),
     routines: createRoutineApi(http),
     todos: createTodoApi(http),

@@ -2,6 +2,7 @@ import type { CallClientEvents, CallEvents } from '../calls/call';
 import type { CircleEvents } from '../circles/circle';
 import type { DeviceEvents } from '../devices/device';
 import type { NotificationEvents } from '../notifications/notification';
+import type { PhotoEvents } from '../photos/photo';
 import type { OccurrenceEvents } from '../reminders/occurrence';
 import type { ReminderEvents } from '../reminders/reminder';
 import type { RoutineEvents } from '../routines/routine';
@@ -20,6 +21,7 @@ export type ServerEvents = SyncEvents &
   DeviceEvents &
   NotificationEvents &
   OccurrenceEvents &
+  PhotoEvents &
   ReminderEvents &
   RoutineEvents &
   TodoEvents &
