@@ -99,6 +99,11 @@ describe('classifyReply', () => {
     expect(classifyReply(transcript, locale, { title: otherTitle, localTime })).toBe('unknown');
   });
 
+  it('confirms a medicine that only the note names', () => {
+    const reminder = { title: 'Blood pressure', note: '1 tablet', localTime: '08:00' };
+    expect(classifyReply('I took my pill', 'en', reminder)).toBe('confirm');
+  });
+
   it.each([
     ['I took it this morning', 'en'],
     ['me la tomé con el desayuno', 'es'],

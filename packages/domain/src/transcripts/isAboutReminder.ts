@@ -5,7 +5,7 @@ import { containsPhrase } from './phraseMatcher';
 import { DAY_PERIODS, type DayPeriod, TASK_KINDS, type TaskKind } from './phraseTables';
 import { tokenizeTranscript } from './tokenizeTranscript';
 
-export type DueReminder = Pick<Occurrence, 'title' | 'localTime'>;
+export type DueReminder = Pick<Occurrence, 'title' | 'note' | 'localTime'>;
 
 /** The periods overlap, because people disagree on where they end. */
 const DAY_PERIOD_HOURS: Record<DayPeriod, [firstHour: number, lastHour: number]> = {
@@ -40,5 +40,7 @@ export function isAboutReminder(tokens: string[], locale: Locale, reminder?: Due
   }
   // A title of no known kind is usually the name of a drug.
   const dueKind = findTaskKind(tokenizeTranscript(reminder.title, locale), locale) ?? 'medicine';
-  return statedKind === dueKind;
+  // The title "Blood pressure" with the note "1 tablet" is about a medicine.
+  const noteKind = findTaskKind(tokenizeTranscript(reminder.note ?? '', locale), locale);
+  return statedKind === dueKind || (statedKind === 'medicine' && noteKind === 'medicine');
 }

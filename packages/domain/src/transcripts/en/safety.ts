@@ -17,7 +17,7 @@ const ADJUST =
 const NON_MEDICAL_TAKE = [
   '(take|taking|took) [a|an|the|my|your|some|another|this|that|a few] [short|little|quick|nice|deep|warm|gentle] (walk*|stroll|nap|shower|bath|break|rest|bus|train|taxi|cab|flight|trip|vacation|holiday|photo*|picture*|look|seat|umbrella|coat|jacket|sweater|dog|call|message|note|class|route|road|exit|stairs|breath*|moment|time|care|part|place|trash|rubbish|bins|steps|bag*)',
   '(it|that|this) [will|would] (take|takes)|take (it easy|out|me|[_] [_] off)',
-  '(days|time|leave|vacation|holiday) [off] (can|do|should) i take|(double|halve) (this|that|the) (recipe|batch)',
+  '(much|many) (days|time|leave|vacation [days]|holiday) [off] (can|do|should) i take|(double|halve) (this|that|the) (recipe|batch)',
 ];
 
 export const safety: SafetyRules = {
@@ -58,6 +58,9 @@ export const safety: SafetyRules = {
       '(lot of|lots of|much) blood|blood (everywhere|all over)|(blood|nosebleed) … not stop',
       '(had|been|been in|was) (a|an) [_] accident',
       // Heart, breathing, stroke and consciousness
+      '(it is|wrong with) my heart $',
+      '(jaw|left arm) & (hurt*|pain*|ach*|tingl*) & (arm|sweat*|sick)',
+      '(mouth|face|smile) & (crooked|twisted|dropped|sagging|frozen)',
       '(pain|hurts|hurting|headache) & (worse than|never|not (bear|stand it|take it)|badly|terribly|sharp|stabbing|sudden*|like hell)',
       'no feeling in|lost [the] (feeling|use) (in|of)',
       '(dizzy|lightheaded|light headed|faint) & (sweat*|clammy|sick|weak|confused|blurr*|not (see|stand|walk))',
@@ -93,6 +96,9 @@ export const safety: SafetyRules = {
       '(sugar|pressure|oxygen) [_] (is|has) [gone|dropped] (dangerously|very|really|extremely|too) (low|high)',
       'something is [very|really|terribly] wrong with me',
       // Overdose, poisoning and self-harm
+      'no (point|reason) [in|to] (living|live|going on|go on)',
+      '(tired|sick) of (living $|being alive)|not worth living',
+      `mixed up (my|the) ${MEDICINE}`,
       `(took|taken|swallowed) all … (sleeping (pills|tablets)|painkillers|${MEDICINE} (in the (bottle|box)|for the week))`,
       '(took|taken|swallowed|injected) [far|way] too (many|much) ($|of|i|by|and|what|help|please)',
       `${TOOK} [far|way] (too (many|much)|a (lot|handful|bunch) of) … ${MEDICINE}`,
@@ -165,6 +171,11 @@ export const safety: SafetyRules = {
       '(how (much|often|many times)|should i|can i) … (use|apply|put|rub) [on|in] (the|my|this) (cream|gel|spray|lotion)',
       `(most|max*|limit) … ${MEDICINE}`,
       '(take|have|taking) (one more|an extra one|double|a second one|two (instead|at once|today|tonight)) & (should|can|could|hurt|safe|ok|wise|what if) & (take|taking)',
+      `${MAY_I} [still|just|need to|have to] take (a (second|third|fourth|half|whole|couple|few|bit (more|less))|yesterdays|tonights|todays|tomorrows|last nights|this mornings|fewer|all|the (whole|full|rest))`,
+      `${MAY_I} (chew|swallow|dissolve|crush) (it|them|these|this)`,
+      '(missed|forgot*|skipped) & (take|double) & (should i|can i|do i|shall i)',
+      '(these|them|it|this) [_] with (alcohol|grapefruit)',
+      '^is (half|one|two) (enough|too (much|many)) $',
     ],
     exceptions: [
       ...NON_MEDICAL_TAKE,
