@@ -96,10 +96,13 @@ async function handleReplies(
   for (;;) {
     const result = await waitForFinalTranscript(core, deadlineMs, signal);
     if (!result) return;
-    const reply = classifyReply(result.transcript, locale);
+    const reply = classifyReply(result.transcript, locale, occurrence);
     const isInWindow = result.startedMs <= windowEndMs;
 
-    if (reply === 'confirm' && (isInWindow || isCompletionStatement(result.transcript, locale))) {
+    if (
+      reply === 'confirm' &&
+      (isInWindow || isCompletionStatement(result.transcript, locale, occurrence))
+    ) {
       await actions.confirmAlert(occurrence.id, 'voice');
     } else if (reply === 'confirm' && canRepeatQuestion) {
       canRepeatQuestion = false;
