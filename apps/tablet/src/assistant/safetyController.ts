@@ -23,8 +23,8 @@ import { type Dialog, holdCaption, speakWithCaptions } from './dialog';
 import { startDialogRunner } from './dialogRunner';
 import { dialogChanged, offerAnswered } from './dialogSlice';
 
-/** The longest time for which a safety dialog can cover a reminder. */
-const MAX_SAFETY_DURATION_MS = 90_000;
+/** Ends a safety dialog in any state, because it covers a ringing reminder. */
+export const MAX_SAFETY_DURATION_MS = 90_000;
 /** Unanswered offers within this time share one notification, because a television causes them. */
 const UNANSWERED_OFFER_WINDOW_MS = 5 * MINUTE_MS;
 const INABILITY_PATTERN = /\bcan['’]?t\b|\bcan ?not\b|\bno puedo\b|不行|不能|打不了/i;
