@@ -5,7 +5,9 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { FamilyApp } from './src/FamilyApp';
+import { clearImageCache } from './src/native/adapters/clearImageCache';
 import { createLocalNotifications } from './src/native/adapters/localNotifications';
+import { photoPicker } from './src/native/adapters/photoPicker';
 import { shareSheet } from './src/native/adapters/shareSheet';
 import { TimePicker } from './src/native/adapters/TimePicker';
 import { VideoPlayer } from './src/native/adapters/VideoPlayer';
@@ -18,9 +20,11 @@ const adapters: FamilyAdapters = {
   callMedia,
   CallVideo,
   localNotifications: createLocalNotifications(platform.logError),
+  photoPicker,
   shareSheet,
   TimePicker,
   VideoPlayer,
+  clearImageCache,
 };
 
 const host = startFamilyHost(adapters);

@@ -8,6 +8,7 @@ import { createElement } from 'react';
 import { alarmScheduler, setBackgroundAlarmHandler } from './src/native/adapters/alarmScheduler';
 import { createAudioOutput } from './src/native/adapters/audioOutput';
 import { createDeviceSetup } from './src/native/adapters/deviceSetup';
+import { imageFiles } from './src/native/adapters/imageFiles';
 import { createSpeechRecognizer } from './src/native/adapters/speechRecognizer';
 import { createSpeechSynthesizer } from './src/native/adapters/speechSynthesizer';
 import { videoCapture } from './src/native/adapters/videoCapture';
@@ -24,6 +25,7 @@ const adapters: TabletAdapters = {
   callMedia,
   CallVideo,
   deviceSetup: createDeviceSetup(platform),
+  imageFiles,
   recognizer: createSpeechRecognizer(platform),
   synthesizer: createSpeechSynthesizer(platform),
   videoCapture,

@@ -16,6 +16,7 @@ import {
   DEV_PASSWORD,
   DEV_SERVER_PORT,
 } from '../settings';
+import { seedPhotos } from './seedPhotos';
 import { seedTodos } from './seedTodos';
 
 const NEW_YORK_CITY_ID = 5128581;
@@ -63,6 +64,7 @@ export async function seedDatabase({ db }: ServerContext): Promise<void> {
     member: createDevApi(member.accessToken),
     device: createDevApi(DEV_DEVICE_TOKEN),
   });
+  await seedPhotos(circleId, { owner: api, member: createDevApi(member.accessToken) });
 
   await api.weather.setCity(circleId, NEW_YORK_CITY_ID);
   await api.routines.saveRoutine(circleId, randomUUID(), {

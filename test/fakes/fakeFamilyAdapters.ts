@@ -6,6 +6,7 @@ import type { VideoPlayerProps } from '../../apps/family/src/native/videoPlayer'
 import type { FakeClock } from '../../dev/fakes/fakeClock';
 import { FakeCallMedia } from './fakeCallMedia';
 import { FakeLocalNotifications } from './fakeLocalNotifications';
+import { FakePhotoPicker } from './fakePhotoPicker';
 import { createFakePlatformAdapters } from './fakePlatform';
 import { FakeShareSheet } from './fakeShareSheet';
 import { createFakeView } from './fakeView';
@@ -16,8 +17,10 @@ export function createFakeFamilyAdapters(serverUrl: string, clock: FakeClock) {
     callMedia: new FakeCallMedia(),
     CallVideo: createFakeView<CallVideoProps>('callVideo'),
     localNotifications: new FakeLocalNotifications(),
+    photoPicker: new FakePhotoPicker(),
     shareSheet: new FakeShareSheet(),
     TimePicker: createFakeView<TimePickerProps>('timePicker'),
     VideoPlayer: createFakeView<VideoPlayerProps>('videoPlayer'),
+    async clearImageCache() {},
   } satisfies FamilyAdapters;
 }

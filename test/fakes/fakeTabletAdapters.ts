@@ -6,6 +6,7 @@ import { FakeAlarmScheduler } from './fakeAlarmScheduler';
 import { FakeAudioOutput } from './fakeAudioOutput';
 import { FakeCallMedia } from './fakeCallMedia';
 import { FakeDeviceSetup } from './fakeDeviceSetup';
+import { FakeImageFiles } from './fakeImageFiles';
 import { createFakePlatformAdapters } from './fakePlatform';
 import { FakeSpeechRecognizer } from './fakeSpeechRecognizer';
 import { FakeSpeechSynthesizer } from './fakeSpeechSynthesizer';
@@ -22,6 +23,7 @@ export function createFakeTabletAdapters(serverUrl: string, clock: FakeClock) {
     callMedia: new FakeCallMedia(),
     CallVideo: createFakeView<CallVideoProps>('callVideo'),
     deviceSetup: new FakeDeviceSetup(),
+    imageFiles: new FakeImageFiles(),
     recognizer: new FakeSpeechRecognizer(),
     synthesizer: new FakeSpeechSynthesizer(clock),
     videoCapture: createFakeVideoCapture(clock, videoFiles),

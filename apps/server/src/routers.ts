@@ -14,6 +14,8 @@ import { createHealthRouter } from './http/healthRoutes';
 import { createMediaRouter } from './media/mediaRoutes';
 import { createCallRequestRouter } from './notifications/callRequestRoutes';
 import { createOccurrenceRouter } from './occurrences/occurrenceRoutes';
+import { createAvatarRouter } from './photos/avatarRoutes';
+import { createPhotoRouter } from './photos/photoRoutes';
 import { createReminderRouter } from './reminders/reminderRoutes';
 import { createRoutineRouter } from './routines/routineRoutes';
 import { createRoutineRunRouter } from './routines/routineRunRoutes';
@@ -37,6 +39,8 @@ export function createRouters(context: ServerContext): Router[] {
     createCallRequestRouter(context),
     createCallRouter(context),
     createMediaRouter(context),
+    createPhotoRouter(context),
+    createAvatarRouter(context),
     createAssistantRouter(context),
     createRoutineRouter(context),
     createRoutineRunRouter(context),

@@ -3,6 +3,8 @@ import type { TabletAdapters } from '../../../apps/tablet/src/native/tabletAdapt
 import { createFakeFamilyAdapters } from '../../../test/fakes/fakeFamilyAdapters';
 import { createFakeTabletAdapters } from '../../../test/fakes/fakeTabletAdapters';
 import { browserCallMedia, BrowserCallVideo } from './browserCallMedia';
+import { BrowserImageFiles } from './browserImageFiles';
+import { browserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserPlatform } from './browserPlatform';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserVideoCapture } from './browserVideoCapture';
@@ -17,6 +19,7 @@ export function createPreviewTabletAdapters(parameters: URLSearchParams): Tablet
     ...platform,
     callMedia: browserCallMedia,
     CallVideo: BrowserCallVideo,
+    imageFiles: new BrowserImageFiles(),
     videoCapture: createBrowserVideoCapture(platform.clock, fakes.videoFiles),
   };
 }
@@ -28,6 +31,7 @@ export function createPreviewFamilyAdapters(parameters: URLSearchParams): Family
     ...platform,
     callMedia: browserCallMedia,
     CallVideo: BrowserCallVideo,
+    photoPicker: browserPhotoPicker,
     TimePicker: BrowserTimePicker,
     VideoPlayer: BrowserVideoPlayer,
   };

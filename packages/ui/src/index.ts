@@ -2,6 +2,7 @@ export * from './i18n/commonMessages';
 export * from './i18n/errorMessages';
 export * from './i18n/LocaleContext';
 export * from './primitives/AppText';
+export * from './primitives/AvatarFrame';
 export * from './primitives/Badge';
 export * from './primitives/Banner';
 export * from './primitives/Button';

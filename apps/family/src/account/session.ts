@@ -20,6 +20,11 @@ export async function readSession({ keychain, storage }: FamilyAdapters): Promis
   return secret ? { account, tokens: JSON.parse(secret) } : null;
 }
 
+async function clearAccountData({ clearImageCache, storage }: FamilyAdapters): Promise<void> {
+  await clearImageCache();
+  await clearStorage(storage);
+}
+
 export function startSession(
   { adapters, restartRuntime }: FamilyCore,
   { account, ...tokens }: AuthResult
@@ -27,7 +32,7 @@ export function startSession(
   const { keychain, storage } = adapters;
   restartRuntime(async () => {
     const previousAccount = await readRecord<Account>(storage, ACCOUNT_KEY);
-    if (previousAccount?.id !== account.id) await clearStorage(storage);
+    if (previousAccount?.id !== account.id) await clearAccountData(adapters);
     await keychain.writeSecret(JSON.stringify(tokens));
     await storage.multiSet([encodeRecord(ACCOUNT_KEY, account)]);
   });
@@ -41,7 +46,7 @@ export async function saveAccount({ storage, store }: FamilyCore, account: Accou
 /** Deletes the tokens, cache and outboxes from this phone and returns to the sign-in screen. */
 export function eraseSession({ adapters, restartRuntime }: FamilyCore): void {
   restartRuntime(async () => {
-    await clearStorage(adapters.storage);
+    await clearAccountData(adapters);
     await adapters.keychain.deleteSecret();
   });
 }

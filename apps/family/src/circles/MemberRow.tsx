@@ -9,6 +9,7 @@ import { SwitchField } from '../forms/SwitchField';
 import { useRequest } from '../forms/useRequest';
 import { RequestDialog } from '../layout/RequestDialog';
 import { memberMessages } from '../locales/memberMessages';
+import { Avatar } from '../photos/Avatar';
 import { useServices } from '../state/hooks';
 
 interface MemberRowProps {
@@ -36,6 +37,7 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
   return (
     <View style={styles.member}>
       <View style={styles.heading}>
+        <Avatar person={member} size={40} />
         <AppText role="heading" variant="heading" style={styles.name}>
           {name}
         </AppText>

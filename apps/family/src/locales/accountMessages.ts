@@ -14,7 +14,7 @@ export const accountMessages = defineMessages({
     confirmSignOut: 'Yes, sign out',
     deleteAccount: 'Delete account',
     deletionWarning:
-      "Your account is deleted and you leave all your circles. This can't be undone.",
+      "Your account and the photos you sent are deleted, and you leave all your circles. This can't be undone.",
     confirmDeletion: 'Delete my account',
     passwordWrong: "That password isn't right.",
     verifyTitle: 'Confirm your email',
@@ -39,7 +39,8 @@ export const accountMessages = defineMessages({
       'Algunos cambios en tus tareas aún no se han enviado. Se perderán si cierras sesión ahora.',
     confirmSignOut: 'Sí, cerrar sesión',
     deleteAccount: 'Eliminar cuenta',
-    deletionWarning: 'Tu cuenta se elimina y sales de todos tus círculos. No se puede deshacer.',
+    deletionWarning:
+      'Se eliminan tu cuenta y las fotos que enviaste, y sales de todos tus círculos. No se puede deshacer.',
     confirmDeletion: 'Eliminar mi cuenta',
     passwordWrong: 'La contraseña no es correcta.',
     verifyTitle: 'Confirma tu correo',
@@ -63,7 +64,7 @@ export const accountMessages = defineMessages({
     signOutUnsentMessage: '你的部分待办修改尚未发送，现在退出登录会丢失。',
     confirmSignOut: '确定退出',
     deleteAccount: '注销账号',
-    deletionWarning: '你的账号会被删除，并退出所有关爱圈。此操作无法撤销。',
+    deletionWarning: '你的账号和你发送的照片会被删除，你也会退出所有关爱圈。此操作无法撤销。',
     confirmDeletion: '注销我的账号',
     passwordWrong: '密码不正确。',
     verifyTitle: '验证邮箱',

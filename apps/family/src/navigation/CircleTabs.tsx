@@ -6,6 +6,7 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImageIcon from 'lucide-react-native/icons/image';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
@@ -15,6 +16,7 @@ import { navigationMessages } from '../locales/navigationMessages';
 import { useNotificationNavigation } from '../notifications/useNotificationNavigation';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { MoreScreen } from '../screens/MoreScreen';
+import { PhotosScreen } from '../screens/PhotosScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
 import { TodosScreen } from '../screens/TodosScreen';
 import type { TabRoutes } from './routes';
@@ -65,6 +67,11 @@ export function CircleTabs(): ReactElement {
         name="Todos"
         component={TodosScreen}
         options={createTabOptions(t('todos'), ListChecks)}
+      />
+      <Tab.Screen
+        name="Photos"
+        component={PhotosScreen}
+        options={createTabOptions(t('photos'), ImageIcon)}
       />
       <Tab.Screen
         name="More"

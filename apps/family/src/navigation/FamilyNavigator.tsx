@@ -21,6 +21,7 @@ import { ReplaceTabletScreen } from '../screens/ReplaceTabletScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { RoutineEditorScreen } from '../screens/RoutineEditorScreen';
 import { RoutinesScreen } from '../screens/RoutinesScreen';
+import { SendPhotoScreen } from '../screens/SendPhotoScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen';
@@ -46,6 +47,7 @@ export function FamilyNavigator(): ReactElement {
             <>
               <Stack.Screen name="Tabs" component={CircleTabs} />
               <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
+              <Stack.Screen name="SendPhoto" component={SendPhotoScreen} />
               <Stack.Screen name="Routines" component={RoutinesScreen} />
               <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
               <Stack.Screen name="CityPicker" component={CityPickerScreen} />

@@ -9,6 +9,7 @@ export type TabRoutes = {
   Today: undefined;
   Reminders: undefined;
   Todos: undefined;
+  Photos: undefined;
   More: undefined;
 };
 
@@ -29,6 +30,7 @@ export type FamilyRoutes = {
   History: { localDate: string };
   ConfirmationVideo: { occurrence: Occurrence };
   ReminderEditor: { reminder?: Reminder };
+  SendPhoto: { uri: string };
   Routines: undefined;
   RoutineEditor: { routine?: Routine };
   CityPicker: undefined;

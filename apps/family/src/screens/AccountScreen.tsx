@@ -2,6 +2,7 @@ import { Button, useMessages } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AvatarSection } from '../account/AvatarSection';
 import { LanguageSection } from '../account/LanguageSection';
 import { NameSection } from '../account/NameSection';
 import { SignOutButton } from '../account/SignOutButton';
@@ -18,6 +19,7 @@ export function AccountScreen(): ReactElement {
     <Screen hasPullToRefresh header={<ScreenHeader title={t('title')} />}>
       <NameSection />
       <VerifyEmailBanner />
+      <AvatarSection />
       <LanguageSection />
       <View style={styles.actions}>
         <SignOutButton />

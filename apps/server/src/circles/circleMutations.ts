@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
-import { resolve } from 'node:path';
 
 import { type CircleCreationInput, type Membership, toInstant } from '@kinbell/domain';
 import { eq } from 'drizzle-orm';
@@ -9,7 +7,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { joinDeviceRooms, lockDeviceByPairingCode, pairDevice } from '../devices/pairing';
 import { revokeCircleDevice } from '../devices/unpairing';
-import { mediaFiles } from '../media/mediaTables';
+import { deleteDetachedMedia } from '../media/mediaFiles';
 import { applyMembershipRooms } from '../realtime/membershipRooms';
 import { getRoomName } from '../realtime/rooms';
 import { circles, memberships } from './circleTables';
@@ -17,7 +15,6 @@ import { circles, memberships } from './circleTables';
 /** What a deleted circle leaves outside the database. */
 interface CircleResources {
   deviceId: string | undefined;
-  mediaIds: string[];
 }
 
 /** Creates a circle around the tablet that shows `pairingCode`, and returns its id. */
@@ -52,18 +49,14 @@ export async function deleteCircle(
   now: string
 ): Promise<CircleResources> {
   const deviceId = await revokeCircleDevice(transaction, circleId, now);
-  const files = await transaction
-    .delete(mediaFiles)
-    .where(eq(mediaFiles.circleId, circleId))
-    .returning({ id: mediaFiles.id });
   await transaction.delete(circles).where(eq(circles.id, circleId));
-  return { deviceId, mediaIds: files.map(file => file.id) };
+  return { deviceId };
 }
 
 export async function releaseCircleResources(
-  { io, config }: ServerContext,
-  { deviceId, mediaIds }: CircleResources
+  context: ServerContext,
+  { deviceId }: CircleResources
 ): Promise<void> {
-  if (deviceId) io.in(getRoomName('device', deviceId)).disconnectSockets();
-  for (const id of mediaIds) await rm(resolve(config.MEDIA_DIRECTORY, id), { force: true });
+  if (deviceId) context.io.in(getRoomName('device', deviceId)).disconnectSockets();
+  await deleteDetachedMedia(context);
 }

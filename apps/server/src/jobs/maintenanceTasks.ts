@@ -1,6 +1,7 @@
 import { deleteExpiredTurns } from '../assistant/conversationTurns';
 import { deleteExpiredCredentials } from '../auth/deleteExpiredCredentials';
 import type { ServerContext } from '../context';
+import { deleteUnreferencedMedia } from '../media/deleteUnreferencedMedia';
 import { pruneTodoRecords } from '../todos/pruneTodoRecords';
 
 /** Must be idempotent, and safe to run in several processes at once. */
@@ -10,5 +11,6 @@ export type PeriodicTask = (context: ServerContext) => Promise<void>;
 export const maintenanceTasks: PeriodicTask[] = [
   deleteExpiredCredentials,
   deleteExpiredTurns,
+  deleteUnreferencedMedia,
   pruneTodoRecords,
 ];

@@ -1,7 +1,11 @@
 import type { Member } from '@kinbell/domain';
-import { AppText, useTheme } from '@kinbell/ui';
+import { AvatarFrame } from '@kinbell/ui';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import { selectImageUri } from '../photos/photoSlice';
+import { useTabletSelector } from '../state/hooks';
 
 interface CallerPhotoProps {
   member: Member;
@@ -9,24 +13,11 @@ interface CallerPhotoProps {
 }
 
 export function CallerPhoto({ member, size }: CallerPhotoProps): ReactElement {
-  const { colors } = useTheme();
-  const [initial] = member.displayName.toUpperCase();
-  const frameStyle = {
-    backgroundColor: colors.primaryContainer,
-    borderColor: colors.primary,
-    borderRadius: size / 2,
-    height: size,
-    width: size,
-  };
+  const { avatarUrl, displayName } = member;
+  const uri = useTabletSelector(state => avatarUrl && selectImageUri(state, avatarUrl));
   return (
-    <View aria-hidden style={[styles.frame, frameStyle]}>
-      <AppText color="primary" isBold style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}>
-        {initial}
-      </AppText>
-    </View>
+    <AvatarFrame name={displayName} size={size}>
+      {uri ? <Image source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} /> : null}
+    </AvatarFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { alignItems: 'center', borderWidth: 4, justifyContent: 'center', overflow: 'hidden' },
-});

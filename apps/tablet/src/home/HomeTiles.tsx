@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GamesTile } from '../games/GamesTile';
+import { PhotosTile } from '../photos/PhotosTile';
 import { TodoTile } from '../todos/TodoTile';
 
 /** In order: Photos, Videos, Music, Games, To-do. */
@@ -10,6 +11,7 @@ export function HomeTiles(): ReactElement {
   const { metrics } = useTheme();
   return (
     <View style={[styles.tiles, { gap: metrics.gap }]}>
+      <PhotosTile />
       <GamesTile />
 
       <TodoTile />

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { homeMessages } from '../locales/homeMessages';
 import { NextReminderSummary } from '../reminders/NextReminderSummary';
+import { useServices } from '../state/hooks';
 import { useLayout } from './useLayout';
 
 interface ScreenHeaderProps {
@@ -18,11 +19,14 @@ interface ScreenHeaderProps {
 /** The Home button, title and next-reminder countdown at the top of a screen. */
 export function ScreenHeader({ title, onHomePress, action }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const { photoFrame } = useServices();
   const { metrics } = useTheme();
   const { isPortrait } = useLayout();
   const t = useMessages(homeMessages);
 
   function openHome(): void {
+    // An overlay may have interrupted the photo frame, which would otherwise resume.
+    photoFrame.closeFrame();
     onHomePress?.();
     if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
   }

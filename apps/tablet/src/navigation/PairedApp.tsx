@@ -7,6 +7,7 @@ import { selectCurrentActivity } from '../activity/activitySlice';
 import { AlertOverlay } from '../alerts/AlertOverlay';
 import { DialogOverlay } from '../assistant/DialogOverlay';
 import { CallOverlay } from '../calls/CallOverlay';
+import { PhotoFrameOverlay } from '../photos/PhotoFrameOverlay';
 import { useTabletSelector } from '../state/hooks';
 import { DictationOverlay } from '../todos/DictationOverlay';
 import { TabletNavigator } from './TabletNavigator';
@@ -21,6 +22,7 @@ export function PairedApp(): ReactElement {
       <View aria-hidden={isCovered} style={styles.navigator}>
         <TabletNavigator />
       </View>
+      <PhotoFrameOverlay />
       <DictationOverlay />
       <DialogOverlay />
       <AlertOverlay />

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { HomeIdleDetector } from '../photos/HomeIdleDetector';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SetupScreen } from '../screens/SetupScreen';
@@ -17,7 +18,11 @@ const Stack = createNativeStackNavigator<TabletRoutes>();
 export function TabletNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
-      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen
+        name="Home"
+        component={HomeScreen}
+        layout={({ children }) => <HomeIdleDetector>{children}</HomeIdleDetector>}
+      />
       <Stack.Screen name="Today" component={TodayScreen} />
       <Stack.Screen name="Todos" component={TodosScreen} />
       <Stack.Screen name="Setup" component={SetupScreen} />

@@ -5,6 +5,7 @@ import type { TabletAdapters } from '../native/tabletAdapters';
 /** The token goes last: after an interruption, its next refusal starts the erasure again. */
 export async function eraseTablet({
   alarms,
+  imageFiles,
   videoFiles,
   storage,
   keychain,
@@ -12,6 +13,7 @@ export async function eraseTablet({
   for (const id of await alarms.listAlarmIds()) await alarms.cancelAlarm(id);
   await alarms.dismissNotifications([]);
   await videoFiles.deleteOtherFiles([]);
+  await imageFiles.deleteOtherFiles([]);
   await clearStorage(storage);
   await keychain.deleteSecret();
 }

@@ -14,6 +14,8 @@ import { startCallController } from '../calls/callController';
 import { startCircleSync } from '../circle/circleSync';
 import { startHeartbeat } from '../device/heartbeat';
 import type { Pairing } from '../pairing/pairing';
+import { type PhotoFrameActions, startPhotoFrameController } from '../photos/photoFrameController';
+import { startPhotoSync } from '../photos/photoSync';
 import { type ReminderService, startReminders } from '../reminders/reminderService';
 import { startRoutineController } from '../routines/routineController';
 import { type SetupService, startSetupChecks } from '../setup/setupChecks';
@@ -28,6 +30,7 @@ export interface TabletServices extends PairedCore {
   conversation: ConversationService;
   todos: TodoService;
   dictation: DictationActions;
+  photoFrame: PhotoFrameActions;
   setup: SetupService;
 }
 
@@ -54,6 +57,8 @@ export async function startServices(
   startSafetyController(core, callRequests);
   const conversation = startConversation(core, callRequests);
   await startRoutineController(core, reminders.scheduler, callRequests);
+  startPhotoSync(core);
+  const photoFrame = startPhotoFrameController(core);
   const setup = startSetupChecks(core);
   startHeartbeat(core);
 
@@ -66,6 +71,7 @@ export async function startServices(
     conversation,
     todos,
     dictation,
+    photoFrame,
     setup,
   };
 }

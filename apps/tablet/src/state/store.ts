@@ -13,6 +13,7 @@ import { alertSlice } from '../alerts/alertSlice';
 import { dialogSlice } from '../assistant/dialogSlice';
 import { circleSlice } from '../circle/circleSlice';
 import { deviceSlice } from '../device/deviceSlice';
+import { photoSlice } from '../photos/photoSlice';
 import { scheduleSlice } from '../reminders/scheduleSlice';
 import { dictationSlice } from '../todos/dictationSlice';
 import { voiceSlice } from '../voice/voiceSlice';
@@ -26,6 +27,7 @@ const reducers = {
   device: deviceSlice.reducer,
   dialog: dialogSlice.reducer,
   dictation: dictationSlice.reducer,
+  photos: photoSlice.reducer,
   schedule: scheduleSlice.reducer,
   todos: todoSlice.reducer,
   voice: voiceSlice.reducer,
@@ -42,6 +44,7 @@ export async function openStore(
     ...reducers,
     circle: persistSlice(circleSlice),
     device: persistSlice(deviceSlice, ['settings']),
+    photos: persistSlice(photoSlice, ['items']),
     todos: persistSlice(todoSlice, ['rejections']),
   };
   const store = configureStore({
