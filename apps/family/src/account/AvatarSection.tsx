@@ -1,10 +1,9 @@
-import { AppText, Button, Card, commonMessages, IconButton, useMessages } from '@kinbell/ui';
-import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { AppText, Button, Card, useMessages } from '@kinbell/ui';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRequest } from '../forms/useRequest';
-import { RequestDialog } from '../layout/RequestDialog';
+import { DeleteIconButton } from '../layout/DeleteIconButton';
 import { avatarMessages } from '../locales/avatarMessages';
 import { Avatar } from '../photos/Avatar';
 import { PhotoErrorBanner } from '../photos/PhotoErrorBanner';
@@ -19,9 +18,7 @@ export function AvatarSection(): ReactElement {
   const core = useCore();
   const account = useAccount();
   const t = useMessages(avatarMessages);
-  const tCommon = useMessages(commonMessages);
   const { runRequest, isBusy, errorCode } = useRequest();
-  const [isDeleting, setIsDeleting] = useState(false);
   const hasAvatar = account.avatarUrl !== null;
 
   async function chooseAvatar(): Promise<void> {
@@ -58,23 +55,14 @@ export function AvatarSection(): ReactElement {
           style={styles.fill}
         />
         {hasAvatar && (
-          <IconButton
-            icon={Trash}
-            color="danger"
+          <DeleteIconButton
             accessibilityLabel={t('delete')}
-            onPress={() => setIsDeleting(true)}
+            title={t('deleteTitle')}
+            message={t('deleteMessage')}
+            sendRequest={deleteAvatar}
           />
         )}
       </View>
-      {isDeleting && (
-        <RequestDialog
-          title={t('deleteTitle')}
-          message={t('deleteMessage')}
-          confirmLabel={tCommon('delete')}
-          sendRequest={deleteAvatar}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
     </Card>
   );
 }

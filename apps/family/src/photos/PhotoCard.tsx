@@ -4,17 +4,15 @@ import {
   Button,
   Card,
   commonMessages,
-  IconButton,
   useLocale,
   useMessages,
   useTheme,
 } from '@kinbell/ui';
-import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCircle } from '../circles/CircleContext';
-import { RequestDialog } from '../layout/RequestDialog';
+import { DeleteIconButton } from '../layout/DeleteIconButton';
 import { photoMessages } from '../locales/photoMessages';
 import { useServices } from '../state/hooks';
 import { MediaImage } from './MediaImage';
@@ -30,7 +28,6 @@ export function PhotoCard({ photo }: PhotoCardProps): ReactElement {
   const locale = useLocale();
   const t = useMessages(photoMessages);
   const tCommon = useMessages(commonMessages);
-  const [isDeleting, setIsDeleting] = useState(false);
 
   const canDelete = accountId === photo.senderId || accountId === circle.ownerId;
   const sender = circle.members.find(member => member.accountId === photo.senderId);
@@ -72,23 +69,14 @@ export function PhotoCard({ photo }: PhotoCardProps): ReactElement {
           </AppText>
         </View>
         {canDelete && (
-          <IconButton
-            icon={Trash}
-            color="danger"
+          <DeleteIconButton
             accessibilityLabel={t('deleteLabel', { description })}
-            onPress={() => setIsDeleting(true)}
+            title={t('deleteTitle')}
+            message={t('deleteMessage')}
+            sendRequest={deletePhoto}
           />
         )}
       </View>
-      {isDeleting && (
-        <RequestDialog
-          title={t('deleteTitle')}
-          message={t('deleteMessage')}
-          confirmLabel={tCommon('delete')}
-          sendRequest={deletePhoto}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
     </Card>
   );
 }
