@@ -24,7 +24,8 @@ export function PhotoFrameScreen(): ReactElement {
   const hasPhotos = useTabletSelector(state => selectPhotos(state).length > 0);
   const isGuarded = useTapGuard('photoFrame');
   const footerStyle = {
-    gap: metrics.gap,
+    columnGap: metrics.padding * 3,
+    rowGap: metrics.gap,
     paddingHorizontal: metrics.padding,
     paddingVertical: metrics.padding / 2,
   };
