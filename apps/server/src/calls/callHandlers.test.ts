@@ -114,6 +114,7 @@ describe('availability', () => {
         id: callId,
         circleId: circle.id,
         callerId: circle.owner.id,
+        roomName: expect.stringMatching(/^session:/),
         startedAt,
         state: 'missed',
         endReason: 'noAnswer',

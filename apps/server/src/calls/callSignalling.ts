@@ -52,6 +52,7 @@ export async function startCall(
       callerId: principal.accountId,
       sessionId: principal.sessionId,
       deviceId,
+      roomName: getRoomName('session', principal.sessionId),
       startedAt: toInstant(clock.now()),
       expiresAt: toInstant(clock.now() + RING_TIMEOUT_MS),
       state: 'ringing',
@@ -106,7 +107,7 @@ export async function answerCall(
   if (!call) return getCall(db, callId);
 
   const iceServers = createIceServers(context, callId);
-  io.to(getRoomName('session', call.sessionId)).emit('call:answer', toCall(call), iceServers);
+  io.to(call.roomName).emit('call:answer', toCall(call), iceServers);
   return call;
 }
 
@@ -117,9 +118,7 @@ export async function relaySignal(
 ): Promise<CallStatus> {
   const call = await authorizeParticipant(context, principal, input.callId);
   const peerRoom =
-    principal.kind === 'device'
-      ? getRoomName('session', call.sessionId)
-      : getRoomName('device', call.deviceId);
+    principal.kind === 'device' ? call.roomName : getRoomName('device', call.deviceId);
   if (call.state === 'active') context.io.to(peerRoom).emit('call:signal', input);
   return call;
 }

@@ -19,6 +19,7 @@ export const calls = pgTable(
     // The two participants. They have no foreign keys, because the call log outlives both.
     sessionId: uuid().notNull(),
     deviceId: uuid().notNull(),
+    roomName: text().notNull(),
     startedAt: instant().notNull(),
     /** The ring deadline while ringing, and the end of the tablet's lease while active. */
     expiresAt: instant().notNull(),

@@ -23,7 +23,7 @@ export async function endCall(
     .returning();
   if (!call) return getCall(db, callId);
 
-  const rooms = [getRoomName('session', call.sessionId), getRoomName('device', call.deviceId)];
+  const rooms = [call.roomName, getRoomName('device', call.deviceId)];
   io.to(rooms).emit('call:end', toCall(call));
   if (call.state === 'missed') {
     io.to(getRoomName('participant', call.circleId)).emit('call:missed', toCall(call));
