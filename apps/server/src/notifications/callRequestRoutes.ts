@@ -1,4 +1,4 @@
-import { type CallRequestInput, callRequestSchema } from '@kinbell/domain';
+import { type CallRequestInput, callRequestSchema, toInstant } from '@kinbell/domain';
 import { Router } from 'express';
 
 import { authorizeCircleRequest } from '../auth/authorization';
@@ -18,7 +18,7 @@ function queueCallRequest(
   return db.transaction(async transaction => {
     const { rowCount } = await transaction
       .insert(callRequests)
-      .values({ circleId, id })
+      .values({ circleId, id, receivedAt: toInstant(clock.now()) })
       .onConflictDoNothing();
     if (rowCount === 0) return [];
 

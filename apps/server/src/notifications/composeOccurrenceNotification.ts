@@ -1,4 +1,4 @@
-import { HEARTBEAT_INTERVAL_MS, type Occurrence } from '@kinbell/domain';
+import { HEARTBEAT_INTERVAL_MS, type Occurrence, toInstant } from '@kinbell/domain';
 import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
@@ -32,7 +32,7 @@ export async function composeOccurrenceNotification(
   const state = notification.kind === 'missed' ? 'missed' : 'done';
   const updates = await listUpdates(db, notification, state);
   if (!updates[0]) return null;
-  await recordNotifiedState(db, notification, updates, state);
+  await recordNotifiedState(db, notification, updates, state, nowMs);
 
   const t = notificationMessages.getTranslator(recipient.locale);
   const lines = updates.slice(0, MAX_LISTED_OCCURRENCE_COUNT).map(update =>
@@ -98,9 +98,11 @@ async function recordNotifiedState(
   db: Database,
   { id: notificationId, circleId, accountId }: QueuedNotification,
   updates: OccurrenceUpdate[],
-  state: AnnouncedState
+  state: AnnouncedState,
+  nowMs: number
 ): Promise<void> {
-  const sharedValues = { circleId, accountId, state, notificationId };
+  const changes = { state, notificationId, notifiedAt: toInstant(nowMs) };
+  const sharedValues = { ...changes, circleId, accountId };
   await db
     .insert(notifiedOccurrences)
     .values(updates.map(({ occurrence }) => ({ ...sharedValues, occurrenceId: occurrence.id })))
@@ -110,7 +112,7 @@ async function recordNotifiedState(
         notifiedOccurrences.occurrenceId,
         notifiedOccurrences.accountId,
       ],
-      set: { state, notificationId },
+      set: changes,
     });
 }
 

@@ -49,6 +49,7 @@ export const notifiedOccurrences = pgTable(
     occurrenceId: uuid().notNull(),
     state: text().$type<'missed' | 'done'>().notNull(),
     notificationId: uuid().notNull(),
+    notifiedAt: instant().notNull(),
   },
   table => [
     primaryKey({ columns: [table.circleId, table.occurrenceId, table.accountId] }),
@@ -78,6 +79,10 @@ export const deviceOutages = pgTable('device_outages', {
 /** The ids of received call requests, which make a retried request idempotent. */
 export const callRequests = pgTable(
   'call_requests',
-  { circleId: recipientColumns.circleId, id: uuid().notNull().defaultRandom() },
+  {
+    circleId: recipientColumns.circleId,
+    id: uuid().notNull().defaultRandom(),
+    receivedAt: instant().notNull(),
+  },
   table => [primaryKey({ columns: [table.circleId, table.id] })]
 );
