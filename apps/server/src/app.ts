@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Duplex } from 'node:stream';
 import { fileURLToPath } from 'node:url';
 
 import express, { type Express } from 'express';
@@ -9,7 +10,7 @@ import helmet from 'helmet';
 import { registerCallHandlers } from './calls/callHandlers';
 import { ConfigError, type ServerConfig } from './config';
 import type { ServerAdapters, ServerContext } from './context';
-import { openDatabase } from './db/database';
+import { closePool, openDatabase } from './db/database';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { createRequestLogger } from './http/requestLogger';
 import { createBackgroundTasks } from './jobs/backgroundTasks';
@@ -34,6 +35,19 @@ export interface App {
   close(): Promise<void>;
 }
 
+/** Returns a function that closes each connection of `httpServer` that has no running request. */
+function trackConnections(httpServer: Server): () => void {
+  const webSockets = new Set<Duplex>();
+  httpServer.on('upgrade', (_request, socket) => {
+    webSockets.add(socket);
+    socket.once('close', () => webSockets.delete(socket));
+  });
+  return () => {
+    httpServer.closeIdleConnections();
+    for (const socket of webSockets) socket.destroy();
+  };
+}
+
 export async function createApp(config: ServerConfig, adapters: ServerAdapters): Promise<App> {
   await createMediaDirectory(config);
   const { db, pool } = await openDatabase(
@@ -44,6 +58,7 @@ export async function createApp(config: ServerConfig, adapters: ServerAdapters):
 
   const expressApp = express();
   const httpServer = createServer(expressApp);
+  const closeIdleConnections = trackConnections(httpServer);
   const io = createSocketServer(httpServer);
   const eventBus = await openEventBus(io, config.DATABASE_URL, adapters.logger);
   const pushSender = adapters.createPushSender({ ...adapters, db, io });
@@ -82,13 +97,14 @@ export async function createApp(config: ServerConfig, adapters: ServerAdapters):
       return (httpServer.address() as AddressInfo).port;
     },
     async close() {
-      // A keep-alive connection would otherwise stay open after its last response.
-      const timerId = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      // Otherwise a keep-alive connection stays open after its last response, and a WebSocket
+      // waits 30 s for the close frame of a client that has lost its network.
+      const timerId = setInterval(closeIdleConnections, IDLE_CHECK_INTERVAL_MS);
       await io.close();
       clearInterval(timerId);
       await backgroundTasks.waitForTasks();
+      await closePool(pool);
       await eventBus.close();
-      await pool.end();
     },
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, HOUR_MS } from '@kinbell/domain';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createAgent, createTestAccount } from '../../../../test/fixtures/circles';
 import { findResetCode, findVerificationCode } from '../../../../test/fixtures/emailCodes';
@@ -28,7 +28,7 @@ describe('email verification', () => {
   });
 
   it('does not make sign-up wait for the SMTP server', async () => {
-    vi.spyOn(app.mailer, 'send').mockReturnValue(new Promise(() => {}));
+    vi.spyOn(app.mailer, 'send').mockReturnValue(new Promise(resolve => onTestFinished(resolve)));
     expect((await createTestAccount(app)).account.emailVerifiedAt).toBeNull();
   });
 

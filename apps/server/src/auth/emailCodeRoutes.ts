@@ -14,7 +14,7 @@ import { limitFailures, limitRequests } from '../http/rateLimits';
 import { getAccount } from './accounts';
 import { authorizeAccountRequest } from './authorization';
 import { accountColumns, accounts } from './authTables';
-import { createCodeMail, redeemEmailCode, sendMailInBackground } from './emailCodes';
+import { createCodeMail, redeemEmailCode } from './emailCodes';
 import { resetPassword } from './passwords';
 
 /** Email verification and password reset. */
@@ -56,7 +56,9 @@ export function createEmailCodeRouter(context: ServerContext): Router {
     // Responding first makes the response and its timing independent of the account's existence.
     response.status(204).end();
     if (account) {
-      sendMailInBackground(context, await createCodeMail(context, account, 'passwordReset'));
+      context.backgroundTasks.startTask(async () =>
+        mailer.send(await createCodeMail(context, account, 'passwordReset'))
+      );
     }
   });
 

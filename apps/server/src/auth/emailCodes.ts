@@ -43,8 +43,11 @@ export async function createCodeMail(
 }
 
 /** For a response that must not depend on the SMTP server. The user can ask for another code. */
-export function sendMailInBackground({ mailer, logger }: ServerContext, mail: MailMessage): void {
-  mailer.send(mail).catch(error => logger.error({ err: error }, 'Sending an email code failed'));
+export function sendMailInBackground(
+  { mailer, backgroundTasks }: ServerContext,
+  mail: MailMessage
+): void {
+  backgroundTasks.startTask(() => mailer.send(mail));
 }
 
 /** Deletes the code and marks the email verified, or throws a 400. */

@@ -48,6 +48,7 @@ function registerSocketHandlers(context: ServerContext, socket: ServerSocket): v
         const response = await runOperation(payload);
         if (typeof acknowledge === 'function') acknowledge(response);
       });
+      context.backgroundTasks.startTask(() => eventQueue);
     });
   }
 

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -9,6 +11,8 @@ import { ConfigError } from '../config';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_POLL_INTERVAL_MS = 20;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export const UNIQUE_VIOLATION = '23505';
 export const FOREIGN_KEY_VIOLATION = '23503';
@@ -31,6 +35,26 @@ export function createPool(databaseUrl: string, maxConnectionCount: number, logg
   return pool;
 }
 
+/** Waits for running queries first, since a request outlives a client that has disconnected. */
+export async function closePool(pool: Pool): Promise<void> {
+  while (pool.idleCount < pool.totalCount) await sleep(IDLE_POLL_INTERVAL_MS);
+  await pool.end();
+}
+
+export function createDatabase(pool: Pool): Database {
+  const db: Database = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle never releases a connection on which BEGIN fails, so outages would exhaust the pool.
+  db.transaction = async (operation, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
+
 /** Connects and migrates. An advisory lock makes concurrent start-ups migrate once. */
 export async function openDatabase(
   databaseUrl: string,
@@ -48,7 +72,7 @@ export async function openDatabase(
     // Closing the connection releases the lock.
     client.release(true);
   }
-  return { db: drizzle(pool, { casing: 'snake_case' }), pool };
+  return { db: createDatabase(pool), pool };
 }
 
 export function getSqlState(error: unknown): string | undefined {

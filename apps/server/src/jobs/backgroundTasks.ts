@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 
-/** Work that outlives its request. A shutdown waits for it. */
+/** Work that no open HTTP request accounts for. A shutdown waits for it. */
 export interface BackgroundTasks {
   startTask(operation: () => Promise<void>): void;
   waitForTasks(): Promise<void>;
@@ -16,7 +16,7 @@ export function createBackgroundTasks(logger: Logger): BackgroundTasks {
       runningTasks.add(task);
     },
     async waitForTasks() {
-      await Promise.all(runningTasks);
+      while (runningTasks.size > 0) await Promise.all(runningTasks);
     },
   };
 }

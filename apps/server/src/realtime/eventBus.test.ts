@@ -51,6 +51,17 @@ describe('a socket on another server', () => {
     for (let length = 7780; length < 7840; length++) emitToCircle('x'.repeat(length));
     await expect.poll(() => listEvents('circle:changed'), { timeout: 20_000 }).toHaveLength(60);
   });
+
+  it('is told to refetch after publishing an event failed', async () => {
+    const { listEvents } = await connectTestSocket(replica, circle.owner.token);
+    // Publishing a large payload needs this table.
+    await app.context.pool.query('alter table socket_io_attachments rename to hidden');
+    emitToCircle('x'.repeat(8000));
+    await app.context.eventBus.flushEvents();
+    await app.context.pool.query('alter table hidden rename to socket_io_attachments');
+    await waitUntil(() => listEvents('sync:required').length > 0);
+    expect(listEvents('circle:changed')).toEqual([]);
+  });
 });
 
 describe('after the loss of every database connection', () => {

@@ -1,10 +1,11 @@
 import { EventEmitter, once } from 'node:events';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool, PoolClient } from 'pg';
+import type { Pool, PoolClient, QueryResult } from 'pg';
 import type { Logger } from 'pino';
 
-import { createPool } from '../db/database';
+import { createDatabase, createPool } from '../db/database';
+import { startPeerMonitor } from './peerMonitor';
 import type { SocketServer } from './socketServer';
 
 /** One connection listens and one publishes. A second publisher would reorder events. */
@@ -19,6 +20,8 @@ interface EventBusStatusEvents {
   disconnected: [];
   /** Publishing works again after this process has lost at least one event. */
   publishingRestored: [];
+  /** Another process has crashed, and its last events may be unpublished. */
+  peerLost: [];
 }
 
 /** Shares the events and room changes of `io` between processes, over LISTEN and NOTIFY. */
@@ -63,24 +66,38 @@ export async function openEventBus(
     }, PROBE_INTERVAL_MS);
   }
 
+  // The adapter's `errorHandler` misses the failure of an event above PAYLOAD_THRESHOLD_BYTES.
+  async function runQuery(text: string, values?: unknown[]): Promise<QueryResult> {
+    try {
+      return await pool.query(text, values);
+    } catch (error) {
+      scheduleProbe();
+      throw error;
+    }
+  }
+
   // The adapter calls `connect` for its listening connection, and `query` for everything else.
-  const observedPool = { connect: connectListener, query: pool.query.bind(pool) } as Pool;
+  const observedPool = { connect: connectListener, query: runQuery } as Pool;
   io.adapter(
     createAdapter(observedPool, {
       payloadThreshold: PAYLOAD_THRESHOLD_BYTES,
       errorHandler(error) {
         logger.warn({ err: error }, 'Sharing a socket event between processes failed');
-        scheduleProbe();
       },
     })
   );
   await once(status, 'connected');
+  const stopPeerMonitor = await startPeerMonitor(createDatabase(pool), logger, () => {
+    logger.warn('Another server process has stopped sending heartbeats');
+    status.emit('peerLost');
+  });
 
   return {
     status,
     flushEvents,
     async close() {
-      await flushEvents().catch((error: unknown) => {
+      // The deregistration queues behind every unpublished event, so it also flushes them.
+      await stopPeerMonitor().catch((error: unknown) => {
         logger.warn({ err: error }, 'Flushing socket events failed');
       });
       clearTimeout(probeTimer);

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigserial, customType, pgTable } from 'drizzle-orm/pg-core';
+import { bigserial, customType, pgTable, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../db/columns';
 
@@ -10,4 +10,10 @@ export const socketAttachments = pgTable('socket_io_attachments', {
   id: bigserial({ mode: 'number' }).primaryKey(),
   createdAt: instant().default(sql`now()`),
   payload: bytea(),
+});
+
+/** One row per running server process. `seenAt` follows the database's clock. */
+export const serverProcesses = pgTable('server_processes', {
+  id: uuid().primaryKey(),
+  seenAt: instant().notNull(),
 });

@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import { listRoomNames } from './rooms';
 import type { ServerSocket } from './socketServer';
 
-/** A database outage loses events and room changes between processes, but closes no socket. */
+/** A database outage or a crashed process loses events and room changes of sockets that stay open. */
 export function resyncSocketsAfterOutages(context: ServerContext): void {
   const { io, eventBus, backgroundTasks } = context;
 
@@ -18,6 +18,10 @@ export function resyncSocketsAfterOutages(context: ServerContext): void {
 
   eventBus.status.on('connected', resyncLocalSockets);
   eventBus.status.on('publishingRestored', () => io.serverSideEmit('events:lost'));
+  eventBus.status.on('peerLost', () => {
+    io.serverSideEmit('events:lost');
+    resyncLocalSockets();
+  });
   io.on('events:lost', resyncLocalSockets);
 }
 

@@ -12,7 +12,7 @@ import { listRoomNames } from './rooms';
 const MAX_MESSAGE_BYTES = 64 * 1024;
 
 interface InterServerEvents {
-  /** The sending process failed to publish at least one event. */
+  /** A process may have failed to publish an event. */
   'events:lost': () => void;
 }
 
@@ -40,5 +40,7 @@ export function acceptSocketConnections(context: ServerContext): void {
       next(new Error('internal'));
     }
   });
-  context.io.on('connection', socket => recheckHandshake(context, socket));
+  context.io.on('connection', socket => {
+    context.backgroundTasks.startTask(() => recheckHandshake(context, socket));
+  });
 }
