@@ -2,6 +2,7 @@ import { deleteExpiredTurns } from '../assistant/conversationTurns';
 import { deleteExpiredCredentials } from '../auth/deleteExpiredCredentials';
 import type { ServerContext } from '../context';
 import { deleteUnreferencedMedia } from '../media/deleteUnreferencedMedia';
+import { pruneNotificationRecords } from '../notifications/pruneNotificationRecords';
 import { pruneTodoRecords } from '../todos/pruneTodoRecords';
 
 /** Must be idempotent, and safe to run in several processes at once. */
@@ -12,5 +13,6 @@ export const maintenanceTasks: PeriodicTask[] = [
   deleteExpiredCredentials,
   deleteExpiredTurns,
   deleteUnreferencedMedia,
+  pruneNotificationRecords,
   pruneTodoRecords,
 ];

@@ -26,6 +26,8 @@ export interface Call {
   callerId: string;
   startedAt: string;
   state: 'ringing' | 'active' | 'ended' | 'missed' | 'declined';
+  /** The Socket.IO room that reaches the calling phone, also after it reconnects. */
+  roomName: string;
   /** Null while the call is ringing or active. */
   endReason: CallEndReason | null;
 }
