@@ -8,6 +8,7 @@ import { createElement } from 'react';
 import { alarmScheduler, setBackgroundAlarmHandler } from './src/native/adapters/alarmScheduler';
 import { createAudioOutput } from './src/native/adapters/audioOutput';
 import { createDeviceSetup } from './src/native/adapters/deviceSetup';
+import { MediaView } from './src/native/adapters/MediaView';
 import { imageFiles } from './src/native/adapters/imageFiles';
 import { createSpeechRecognizer } from './src/native/adapters/speechRecognizer';
 import { createSpeechSynthesizer } from './src/native/adapters/speechSynthesizer';
@@ -25,6 +26,7 @@ const adapters: TabletAdapters = {
   callMedia,
   CallVideo,
   deviceSetup: createDeviceSetup(platform),
+  MediaView,
   imageFiles,
   recognizer: createSpeechRecognizer(platform),
   synthesizer: createSpeechSynthesizer(platform),

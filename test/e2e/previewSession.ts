@@ -24,6 +24,10 @@ function findChromium() {
   );
 }
 
+export function launchChromium() {
+  return chromium.launch({ executablePath: findChromium(), args: CHROMIUM_ARGUMENTS });
+}
+
 /** Starts a server, Chromium and the exported preview. All clocks run, starting at 07:00. */
 export async function startPreviewSession() {
   const server = await startTestServer();
@@ -31,10 +35,7 @@ export async function startPreviewSession() {
   await server.runCommand('setTime', clock.now());
   const staticServer = express().use(express.static('dev/dist')).listen(0, '127.0.0.1');
   await once(staticServer, 'listening');
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: CHROMIUM_ARGUMENTS,
-  });
+  const browser = await launchChromium();
 
   async function openApp(parameters, contextOptions, storageEntry?) {
     const context = await browser.newContext({

@@ -1,5 +1,6 @@
 import type { CallVideoProps } from '@kinbell/native';
 
+import type { MediaViewProps } from '../../apps/tablet/src/native/mediaView';
 import type { TabletAdapters } from '../../apps/tablet/src/native/tabletAdapters';
 import type { FakeClock } from '../../dev/fakes/fakeClock';
 import { FakeAlarmScheduler } from './fakeAlarmScheduler';
@@ -23,6 +24,7 @@ export function createFakeTabletAdapters(serverUrl: string, clock: FakeClock) {
     callMedia: new FakeCallMedia(),
     CallVideo: createFakeView<CallVideoProps>('callVideo'),
     deviceSetup: new FakeDeviceSetup(),
+    MediaView: createFakeView<MediaViewProps>('mediaView'),
     imageFiles: new FakeImageFiles(),
     recognizer: new FakeSpeechRecognizer(),
     synthesizer: new FakeSpeechSynthesizer(clock),

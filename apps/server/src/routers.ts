@@ -12,6 +12,7 @@ import { createDeviceRouter } from './devices/deviceRoutes';
 import { createHistoryRouter } from './history/historyRoutes';
 import { createHealthRouter } from './http/healthRoutes';
 import { createMediaRouter } from './media/mediaRoutes';
+import { createMediaItemRouter } from './mediaItems/mediaItemRoutes';
 import { createCallRequestRouter } from './notifications/callRequestRoutes';
 import { createOccurrenceRouter } from './occurrences/occurrenceRoutes';
 import { createAvatarRouter } from './photos/avatarRoutes';
@@ -41,6 +42,7 @@ export function createRouters(context: ServerContext): Router[] {
     createMediaRouter(context),
     createPhotoRouter(context),
     createAvatarRouter(context),
+    createMediaItemRouter(context),
     createAssistantRouter(context),
     createRoutineRouter(context),
     createRoutineRunRouter(context),

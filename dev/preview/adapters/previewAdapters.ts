@@ -5,6 +5,7 @@ import { createFakeTabletAdapters } from '../../../test/fakes/fakeTabletAdapters
 import { browserCallMedia, BrowserCallVideo } from './browserCallMedia';
 import { BrowserImageFiles } from './browserImageFiles';
 import { browserPhotoPicker } from './browserPhotoPicker';
+import { BrowserMediaView } from './BrowserMediaView';
 import { createBrowserPlatform } from './browserPlatform';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserVideoCapture } from './browserVideoCapture';
@@ -20,6 +21,7 @@ export function createPreviewTabletAdapters(parameters: URLSearchParams): Tablet
     callMedia: browserCallMedia,
     CallVideo: BrowserCallVideo,
     imageFiles: new BrowserImageFiles(),
+    MediaView: BrowserMediaView,
     videoCapture: createBrowserVideoCapture(platform.clock, fakes.videoFiles),
   };
 }

@@ -13,6 +13,7 @@ export * from './history/history';
 export * from './i18n/format';
 export * from './i18n/locale';
 export * from './i18n/messages';
+export * from './mediaItems/mediaItem';
 export * from './notifications/notification';
 export * from './photos/photo';
 export * from './platform/platform';

@@ -7,6 +7,7 @@ import { selectAccount } from '../account/accountSlice';
 import { CircleContext } from '../circles/CircleContext';
 import { selectCurrentCircle } from '../circles/circleSlice';
 import { AccountScreen } from '../screens/AccountScreen';
+import { AddMediaItemScreen } from '../screens/AddMediaItemScreen';
 import { AddTabletScreen } from '../screens/AddTabletScreen';
 import { CirclesScreen } from '../screens/CirclesScreen';
 import { CityPickerScreen } from '../screens/CityPickerScreen';
@@ -15,6 +16,7 @@ import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { JoinCircleScreen } from '../screens/JoinCircleScreen';
+import { MediaItemsScreen } from '../screens/MediaItemsScreen';
 import { MembersScreen } from '../screens/MembersScreen';
 import { ReminderEditorScreen } from '../screens/ReminderEditorScreen';
 import { ReplaceTabletScreen } from '../screens/ReplaceTabletScreen';
@@ -50,6 +52,8 @@ export function FamilyNavigator(): ReactElement {
               <Stack.Screen name="SendPhoto" component={SendPhotoScreen} />
               <Stack.Screen name="Routines" component={RoutinesScreen} />
               <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+              <Stack.Screen name="MediaItems" component={MediaItemsScreen} />
+              <Stack.Screen name="AddMediaItem" component={AddMediaItemScreen} />
               <Stack.Screen name="CityPicker" component={CityPickerScreen} />
             </>
           )}

@@ -33,6 +33,8 @@ export type FamilyRoutes = {
   SendPhoto: { uri: string };
   Routines: undefined;
   RoutineEditor: { routine?: Routine };
+  MediaItems: undefined;
+  AddMediaItem: undefined;
   CityPicker: undefined;
 };
 

@@ -11,6 +11,7 @@ import { ScreenHeader } from '../layout/ScreenHeader';
 import { accountMessages } from '../locales/accountMessages';
 import { circleMessages } from '../locales/circleMessages';
 import { navigationMessages } from '../locales/navigationMessages';
+import { MediaItemsMenuRow } from '../mediaItems/MediaItemsMenuRow';
 import { useFamilyNavigation } from '../navigation/routes';
 import { RoutinesMenuRow } from '../routines/RoutinesMenuRow';
 
@@ -23,6 +24,7 @@ export function MoreScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t('more')} />}>
       <OwnerMenuRows />
       <RoutinesMenuRow />
+      <MediaItemsMenuRow />
       <MenuRow
         icon={Tablet}
         title={tCircle('listTitle')}

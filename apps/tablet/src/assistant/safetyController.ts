@@ -14,6 +14,7 @@ import {
   selectCurrentActivity,
 } from '../activity/activitySlice';
 import { selectLocale } from '../device/deviceSlice';
+import type { SoundtrackGuard } from '../media/soundtrackGuard';
 import type { PairedCore } from '../runtime/core';
 import type { TabletState } from '../state/store';
 import { makeOffer, settleOffer } from './callOffer';
@@ -55,9 +56,13 @@ function isRequestForHelp(transcript: string, locale: Locale): boolean {
 }
 
 /** Answers emergencies and questions about medicine with fixed text, whatever is listening. */
-export function startSafetyController(core: PairedCore, callRequests: CallRequestSender): void {
+export function startSafetyController(
+  core: PairedCore,
+  callRequests: CallRequestSender,
+  { mayContainSoundtrack }: SoundtrackGuard
+): void {
   const { adapters, clock, store, voice } = core;
-  let trigger: { intent: SafetyIntent; transcript: string };
+  let trigger: { intent: SafetyIntent; transcript: string; mayBeSoundtrack: boolean };
   let isEmergencyOfferOpen = false;
   let lastEmergencyRequest: { id: string; createdMs: number } | null = null;
 
@@ -69,11 +74,15 @@ export function startSafetyController(core: PairedCore, callRequests: CallReques
     return { id: lastEmergencyRequest.id, isEmergency: true };
   }
 
-  /** Only "no" declines: someone who has fallen may be unable to answer. */
+  /**
+   * Silence accepts the offer, because someone who has fallen may be unable to answer. An offer
+   * that the tablet's own media may have caused needs an answer.
+   */
   async function handleEmergency(dialog: Dialog, question: string): Promise<void> {
     const { status } = await makeOffer(dialog, question, { ignoresOtherSpeech: true });
     isEmergencyOfferOpen = false;
     if (status === 'no') return settleOffer(dialog, 'no', { isEmergency: true });
+    if (status !== 'yes' && trigger.mayBeSoundtrack) return;
     await settleOffer(dialog, 'yes', createEmergencyRequest(status === 'yes'));
   }
 
@@ -96,7 +105,9 @@ export function startSafetyController(core: PairedCore, callRequests: CallReques
 
   /** Ends the dialog early. That leaves an open emergency offer unanswered, so family is told. */
   function interruptDialog(): void {
-    if (isEmergencyOfferOpen) void callRequests.sendCallRequest(createEmergencyRequest(false));
+    if (isEmergencyOfferOpen && !trigger.mayBeSoundtrack) {
+      void callRequests.sendCallRequest(createEmergencyRequest(false));
+    }
     isEmergencyOfferOpen = false;
     store.dispatch(activityReleased('safety'));
   }
@@ -113,7 +124,7 @@ export function startSafetyController(core: PairedCore, callRequests: CallReques
     onClose: () => (isEmergencyOfferOpen = false),
   });
 
-  voice.addTranscriptListener(transcript => {
+  voice.addTranscriptListener(({ transcript, startedMs }) => {
     if (isEmergencyOfferOpen && isRequestForHelp(transcript, selectLocale(store.getState()))) {
       return void store.dispatch(offerAnswered('yes'));
     }
@@ -121,7 +132,7 @@ export function startSafetyController(core: PairedCore, callRequests: CallReques
     const isDialogRunning = selectCurrentActivity(store.getState()) === 'safety';
     if (!intent || (isDialogRunning && intent !== 'emergency')) return;
 
-    trigger = { intent, transcript };
+    trigger = { intent, transcript, mayBeSoundtrack: mayContainSoundtrack(startedMs) };
     isEmergencyOfferOpen = intent === 'emergency';
     // Both abort the current turn synchronously, so its caller never receives `transcript`.
     if (isDialogRunning) runner.restartDialog();

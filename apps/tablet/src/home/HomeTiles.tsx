@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GamesTile } from '../games/GamesTile';
+import { MediaTile } from '../media/MediaTile';
 import { PhotosTile } from '../photos/PhotosTile';
 import { TodoTile } from '../todos/TodoTile';
 
@@ -12,6 +13,8 @@ export function HomeTiles(): ReactElement {
   return (
     <View style={[styles.tiles, { gap: metrics.gap }]}>
       <PhotosTile />
+      <MediaTile kind="video" />
+      <MediaTile kind="music" />
       <GamesTile />
 
       <TodoTile />

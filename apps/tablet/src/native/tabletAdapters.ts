@@ -4,6 +4,7 @@ import type { CallVideo, PlatformAdapters } from '@kinbell/native';
 import type { AlarmScheduler } from './alarmScheduler';
 import type { AudioOutput } from './audioOutput';
 import type { DeviceSetup } from './deviceSetup';
+import type { MediaView } from './mediaView';
 import type { ImageFiles } from './imageFiles';
 import type { SpeechRecognizer } from './speechRecognizer';
 import type { SpeechSynthesizer } from './speechSynthesizer';
@@ -16,6 +17,7 @@ export interface TabletAdapters extends PlatformAdapters {
   callMedia: CallMedia;
   CallVideo: CallVideo;
   deviceSetup: DeviceSetup;
+  MediaView: MediaView;
   imageFiles: ImageFiles;
   recognizer: SpeechRecognizer;
   synthesizer: SpeechSynthesizer;

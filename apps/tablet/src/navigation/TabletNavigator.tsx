@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { HomeIdleDetector } from '../photos/HomeIdleDetector';
 import { HomeScreen } from '../screens/HomeScreen';
+import { MediaScreen } from '../screens/MediaScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SetupScreen } from '../screens/SetupScreen';
 import { TodayScreen } from '../screens/TodayScreen';
@@ -28,6 +29,7 @@ export function TabletNavigator(): ReactElement {
       <Stack.Screen name="Setup" component={SetupScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Unpair" component={UnpairScreen} />
+      <Stack.Screen name="Media" component={MediaScreen} />
       <Stack.Screen name="Games" component={GamesScreen} />
       <Stack.Screen name="WordScramble" component={WordScrambleScreen} />
       <Stack.Screen name="SlidingPuzzle" component={SlidingPuzzleScreen} />

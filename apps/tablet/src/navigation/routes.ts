@@ -1,3 +1,4 @@
+import type { MediaItemKind } from '@kinbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -13,6 +14,7 @@ export type TabletRoutes = {
   Setup: undefined;
   Settings: undefined;
   Unpair: undefined;
+  Media: { kind: MediaItemKind };
   Games: undefined;
   WordScramble: { difficulty: Difficulty };
   SlidingPuzzle: { difficulty: Difficulty };

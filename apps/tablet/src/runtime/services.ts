@@ -13,6 +13,8 @@ import { startSafetyController } from '../assistant/safetyController';
 import { startCallController } from '../calls/callController';
 import { startCircleSync } from '../circle/circleSync';
 import { startHeartbeat } from '../device/heartbeat';
+import { type MediaService, startMedia } from '../media/mediaService';
+import { startSoundtrackGuard } from '../media/soundtrackGuard';
 import type { Pairing } from '../pairing/pairing';
 import { type PhotoFrameActions, startPhotoFrameController } from '../photos/photoFrameController';
 import { startPhotoSync } from '../photos/photoSync';
@@ -31,6 +33,7 @@ export interface TabletServices extends PairedCore {
   todos: TodoService;
   dictation: DictationActions;
   photoFrame: PhotoFrameActions;
+  media: MediaService;
   setup: SetupService;
 }
 
@@ -54,11 +57,12 @@ export async function startServices(
   const dictation = startDictationController(core, todos);
   const calls = startCallController(core);
   const callRequests = await openCallRequestSender(core);
-  startSafetyController(core, callRequests);
+  startSafetyController(core, callRequests, startSoundtrackGuard(core));
   const conversation = startConversation(core, callRequests);
   await startRoutineController(core, reminders.scheduler, callRequests);
   startPhotoSync(core);
   const photoFrame = startPhotoFrameController(core);
+  const media = startMedia(core);
   const setup = startSetupChecks(core);
   startHeartbeat(core);
 
@@ -72,6 +76,7 @@ export async function startServices(
     todos,
     dictation,
     photoFrame,
+    media,
     setup,
   };
 }

@@ -13,6 +13,7 @@ import { alertSlice } from '../alerts/alertSlice';
 import { dialogSlice } from '../assistant/dialogSlice';
 import { circleSlice } from '../circle/circleSlice';
 import { deviceSlice } from '../device/deviceSlice';
+import { mediaSlice } from '../media/mediaSlice';
 import { photoSlice } from '../photos/photoSlice';
 import { scheduleSlice } from '../reminders/scheduleSlice';
 import { dictationSlice } from '../todos/dictationSlice';
@@ -27,6 +28,7 @@ const reducers = {
   device: deviceSlice.reducer,
   dialog: dialogSlice.reducer,
   dictation: dictationSlice.reducer,
+  media: mediaSlice.reducer,
   photos: photoSlice.reducer,
   schedule: scheduleSlice.reducer,
   todos: todoSlice.reducer,
@@ -45,6 +47,7 @@ export async function openStore(
     circle: persistSlice(circleSlice),
     device: persistSlice(deviceSlice, ['settings']),
     photos: persistSlice(photoSlice, ['items']),
+    media: persistSlice(mediaSlice, ['items', 'volumePercent']),
     todos: persistSlice(todoSlice, ['rejections']),
   };
   const store = configureStore({

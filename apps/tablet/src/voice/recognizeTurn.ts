@@ -16,6 +16,8 @@ export interface ListenOptions {
   timeoutMs: number;
   expectedPhrases?: string[];
   onInterimTranscript?(transcript: string): void;
+  /** Receives each result of the recognizer, without the turn's earlier segments. */
+  onSegment?(segment: string, isFinal: boolean): void;
 }
 
 export interface TranscriptResult {
@@ -47,7 +49,7 @@ export async function recognizeTurn(
 
 function runSession(
   { adapters: { recognizer }, clock, store }: VoiceDependencies,
-  { signal, expectedPhrases = [], onInterimTranscript }: ListenOptions,
+  { signal, expectedPhrases = [], onInterimTranscript, onSegment }: ListenOptions,
   deadlineMs: number
 ): Promise<ListenResult> {
   const locale = selectLocale(store.getState());
@@ -91,6 +93,7 @@ function runSession(
           if (isFinal) finalSegments.push(segment);
           interimSegment = isFinal ? '' : segment;
           onInterimTranscript?.(getTranscript());
+          onSegment?.(segment, isFinal);
           const remainingMs = startedMs + MAX_TURN_DURATION_MS - clock.now();
           restartTimer(handleSilence, Math.min(SILENCE_TIMEOUT_MS, remainingMs));
         },

@@ -4,7 +4,12 @@ import { Mutex } from 'async-mutex';
 import { assertNotAborted } from '../activity/abortableTask';
 import type { TabletAdapters } from '../native/tabletAdapters';
 import type { TabletStore } from '../state/store';
-import { type ListenOptions, type ListenResult, recognizeTurn } from './recognizeTurn';
+import {
+  type ListenOptions,
+  type ListenResult,
+  recognizeTurn,
+  type TranscriptResult,
+} from './recognizeTurn';
 import { type SpeakOptions, synthesizeSpeech } from './synthesizeSpeech';
 import { voiceStopped } from './voiceSlice';
 
@@ -24,12 +29,15 @@ export interface Voice {
   /** Listens for one turn, which ends after 2 s of silence. */
   listenForTurn(options: ListenOptions): Promise<ListenResult>;
   /** Passes each transcript to `listener` first. If it aborts the turn, the caller never sees it. */
-  addTranscriptListener(listener: (transcript: string) => void): void;
+  addTranscriptListener(listener: (result: TranscriptResult) => void): void;
+  /** Delays the recognizer of each turn until `waitUntilReady` has resolved. */
+  addListeningPrecondition(waitUntilReady: (signal: AbortSignal) => Promise<void>): void;
 }
 
 export function createVoice(dependencies: VoiceDependencies): Voice {
   const mutex = new Mutex();
-  const transcriptListeners: ((transcript: string) => void)[] = [];
+  const transcriptListeners: ((result: TranscriptResult) => void)[] = [];
+  const preconditions: ((signal: AbortSignal) => Promise<void>)[] = [];
 
   function runOperation<Result>(
     signal: AbortSignal,
@@ -48,12 +56,14 @@ export function createVoice(dependencies: VoiceDependencies): Voice {
       runOperation(options.signal, () => synthesizeSpeech(dependencies, text, options)),
     listenForTurn: options =>
       runOperation(options.signal, async () => {
+        for (const waitUntilReady of preconditions) await waitUntilReady(options.signal);
         const result = await recognizeTurn(dependencies, options);
         if (result.status === 'transcript') {
-          for (const listener of transcriptListeners) listener(result.transcript);
+          for (const listener of transcriptListeners) listener(result);
         }
         return result;
       }),
     addTranscriptListener: listener => void transcriptListeners.push(listener),
+    addListeningPrecondition: waitUntilReady => void preconditions.push(waitUntilReady),
   };
 }

@@ -7,6 +7,7 @@ import { createDeviceApi, type DeviceApi } from './deviceApi';
 import { createHistoryApi, type HistoryApi } from './historyApi';
 import type { HttpClient } from './httpClient';
 import { createMediaApi, type MediaApi } from './mediaApi';
+import { createMediaItemApi, type MediaItemApi } from './mediaItemApi';
 import { createOccurrenceApi, type OccurrenceApi } from './occurrenceApi';
 import { createPhotoApi, type PhotoApi } from './photoApi';
 import { createReminderApi, type ReminderApi } from './reminderApi';
@@ -23,6 +24,7 @@ export interface Api {
   devices: DeviceApi;
   history: HistoryApi;
   media: MediaApi;
+  mediaItems: MediaItemApi;
   occurrences: OccurrenceApi;
   photos: PhotoApi;
   reminders: ReminderApi;
@@ -41,6 +43,7 @@ export function createApi(http: HttpClient): Api {
     devices: createDeviceApi(http),
     history: createHistoryApi(http),
     media: createMediaApi(http),
+    mediaItems: createMediaItemApi(http),
     occurrences: createOccurrenceApi(http),
     photos: createPhotoApi(http),
     reminders: createReminderApi(http),

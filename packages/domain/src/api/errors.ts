@@ -9,6 +9,7 @@ export const ERROR_STATUSES = {
   notFound: 404,
   emailTaken: 409,
   versionConflict: 409,
+  mediaItemLimitReached: 409,
   reminderLimitReached: 409,
   routineLimitReached: 409,
   todoLimitReached: 409,

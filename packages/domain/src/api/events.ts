@@ -1,6 +1,7 @@
 import type { CallClientEvents, CallEvents } from '../calls/call';
 import type { CircleEvents } from '../circles/circle';
 import type { DeviceEvents } from '../devices/device';
+import type { MediaItemEvents } from '../mediaItems/mediaItem';
 import type { NotificationEvents } from '../notifications/notification';
 import type { PhotoEvents } from '../photos/photo';
 import type { OccurrenceEvents } from '../reminders/occurrence';
@@ -19,6 +20,7 @@ export type ServerEvents = SyncEvents &
   CallEvents &
   CircleEvents &
   DeviceEvents &
+  MediaItemEvents &
   NotificationEvents &
   OccurrenceEvents &
   PhotoEvents &

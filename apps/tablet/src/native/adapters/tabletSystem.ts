@@ -14,6 +14,10 @@ interface TabletSystemModule extends TurboModule {
   openSystemSettings(action: string): Promise<void>;
   /** As `openSystemSettings`, for an `action` that takes this app's package as its data. */
   openAppSettings(action: string): Promise<void>;
+  /** Denies permissions, dialogs, windows and downloads to the web view inside `containerTag`. */
+  restrictWebView(containerTag: number): Promise<void>;
+  /** Mutes every frame. Has no effect when the installed Android System WebView lacks the feature. */
+  setWebViewMuted(containerTag: number, isMuted: boolean): Promise<void>;
 }
 
 /** The Android APIs that no installed library exposes. Implemented in TabletSystemModule.kt. */
