@@ -56,22 +56,28 @@ export function generateOccurrences(reminders: Reminder[], window: RecurrenceWin
   const rules = reminders
     .filter(reminder => reminder.active)
     .flatMap(reminder =>
-      reminder.times.map((time, index) => ({ ...reminder, time, timeId: reminder.timeIds[index]! }))
+      reminder.times.map((time, index) => ({
+        reminder,
+        time,
+        timeId: reminder.timeIds[index]!,
+        days: reminder.days,
+        updatedAt: reminder.updatedAt,
+      }))
     );
 
   return expandRecurrence(rules, window)
-    .map(({ id, rule, localDate, dueAt }): Occurrence => ({
+    .map(({ id, rule: { reminder, time, timeId }, localDate, dueAt }): Occurrence => ({
       id,
-      circleId: rule.circleId,
-      reminderId: rule.id,
-      timeId: rule.timeId,
+      circleId: reminder.circleId,
+      reminderId: reminder.id,
+      timeId,
       localDate,
-      localTime: rule.time,
+      localTime: time,
       timezone: window.timezone,
       dueAt,
-      title: rule.title,
-      note: rule.note,
-      requireVideo: rule.requireVideo,
+      title: reminder.title,
+      note: reminder.note,
+      requireVideo: reminder.requireVideo,
       state: 'pending',
       rangAt: null,
       snoozeCount: 0,
