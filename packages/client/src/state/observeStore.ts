@@ -1,3 +1,4 @@
+import type { ErrorLogger } from '@kinbell/domain';
 import type { Store } from '@reduxjs/toolkit';
 
 /** Calls `listener` now and whenever the selected value changes. Returns the unsubscriber. */
@@ -15,4 +16,22 @@ export function observeStore<State, Value>(
   });
   listener(value);
   return unsubscribe;
+}
+
+/** Logs a subscriber's exception, which would otherwise skip the others and fail the dispatch. */
+export function isolateSubscribers<State>(
+  store: Store<State>,
+  logError: ErrorLogger
+): Store<State> {
+  return {
+    ...store,
+    subscribe: listener =>
+      store.subscribe(() => {
+        try {
+          listener();
+        } catch (error) {
+          logError('Store subscriber failed', error);
+        }
+      }),
+  };
 }

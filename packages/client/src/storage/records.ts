@@ -7,14 +7,26 @@ export function encodeRecord(key: string, value: unknown): StorageEntry {
   return [key, JSON.stringify({ version: STORAGE_VERSION, value })];
 }
 
-/** Resolves to null only when `key` is absent; a failed read rejects. */
+function parseRecord<Value>(json: string): { version: number; value: Value } | null {
+  try {
+    return JSON.parse(json) as { version: number; value: Value };
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Resolves to null when `key` is absent or holds invalid JSON, which no retry can recover. A failed
+ * read rejects.
+ */
 export async function readRecord<Value>(
   storage: KeyValueStorage,
   key: string
 ): Promise<Value | null> {
   const json = await storage.getItem(key);
-  if (json === null) return null;
-  const { version, value } = JSON.parse(json) as { version: number; value: Value };
+  const record = json === null ? null : parseRecord<Value>(json);
+  if (record === null) return null;
+  const { version, value } = record;
   if (version !== STORAGE_VERSION) {
     throw new Error(`record ${key} must have version ${STORAGE_VERSION}, received ${version}`);
   }
