@@ -65,3 +65,15 @@ export function waitForDelay(clock: Clock, delayMs: number, signal: AbortSignal)
     restartTimer(resolve, delayMs)
   );
 }
+
+/** Waits for `operation`, but no longer than `timeoutMs`, because a native call can hang. */
+export function waitWithTimeout(
+  clock: Clock,
+  operation: Promise<void>,
+  timeoutMs: number
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.setTimeout(resolve, timeoutMs);
+    operation.finally(cancelTimer).then(resolve, reject);
+  });
+}

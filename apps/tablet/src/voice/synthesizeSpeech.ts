@@ -1,4 +1,4 @@
-import { waitForCallback, waitForDelay } from '../activity/abortableTask';
+import { waitForCallback, waitForDelay, waitWithTimeout } from '../activity/abortableTask';
 import { selectLocale, selectSettings } from '../device/deviceSlice';
 import type { SoundName } from '../native/audioOutput';
 import type { Utterance } from '../native/speechSynthesizer';
@@ -8,6 +8,7 @@ import { speakingStarted } from './voiceSlice';
 export const MIN_PROMPT_SYSTEM_VOLUME = 0.7;
 const MIN_PROMPT_VOICE_VOLUME = 40;
 const SPEECH_START_TIMEOUT_MS = 8000;
+const SPEECH_STOP_TIMEOUT_MS = 2000;
 const SPEECH_TIMEOUT_PER_CHARACTER_MS = 400;
 const SOUND_TIMEOUTS_MS: Record<SoundName, number> = { chime: 3000, alarm: 10_000 };
 /** Covers the audio that is still in the output buffer when the engine reports the end. */
@@ -75,8 +76,9 @@ async function playUtterance(
     });
   } finally {
     // An utterance that timed out must not start playing later, while the recognizer runs.
-    await adapters.synthesizer
+    const stopping = adapters.synthesizer
       .stopUtterance()
       .catch(error => logError('Stopping speech failed', error));
+    await waitWithTimeout(clock, stopping, SPEECH_STOP_TIMEOUT_MS);
   }
 }
