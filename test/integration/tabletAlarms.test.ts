@@ -1,4 +1,4 @@
-import { addDays } from '@kinbell/domain';
+import { addDays, getWeekday } from '@kinbell/domain';
 import { describe, expect, it } from 'vitest';
 
 import { handleBackgroundAlarm } from '../../apps/tablet/src/runtime/tabletHost';
@@ -46,6 +46,13 @@ describe('alarms', () => {
     await tablet.getServices().alerts.snoozeAlert(tablet.listOccurrences()[0].id);
     await runToTime('08:02');
     expect(listTriggerTimes(tablet)).toContain(parseTime('08:11'));
+  });
+
+  it("registers next week's alarm of a weekly reminder while this week's rings", async () => {
+    await jumpToTime('07:30');
+    const tablet = await startTablet([{ days: [getWeekday(TEST_DATE)] }]);
+    await jumpToTime('08:01');
+    expect(listTriggerTimes(tablet)).toContain(parseTime('08:00', addDays(TEST_DATE, 7)));
   });
 
   it('cancels the alarm of an occurrence that is confirmed early', async () => {

@@ -1,10 +1,12 @@
 import { createRetryingTask, observeStore, type RunTask } from '@kinbell/client';
 import { getMissedDeadline, getNextRingTime, type Locale, type Occurrence } from '@kinbell/domain';
 
+import { selectRecorder } from '../alerts/alertSlice';
 import { selectIsForeground, selectLocale, selectSetupStatus } from '../device/deviceSlice';
 import { alertMessages } from '../locales/alertMessages';
 import type { Alarm } from '../native/alarmScheduler';
 import type { PairedCore } from '../runtime/core';
+import type { TabletState } from '../state/store';
 import { MIN_PROMPT_SYSTEM_VOLUME } from '../voice/synthesizeSpeech';
 import { selectOccurrences, selectRingingOccurrences } from './scheduleSlice';
 
@@ -41,6 +43,15 @@ function planAlarms(occurrences: Occurrence[], locale: Locale): Alarm[] {
     .map(([triggerMs, occurrence]) => buildAlarm(occurrence, triggerMs, locale));
 }
 
+/** In the foreground the alert speaks; in the background a notification rings instead. */
+function selectNotifiedOccurrences(state: TabletState): Occurrence[] {
+  if (selectIsForeground(state)) return [];
+  // The camera permission dialog pauses the app although the senior has already answered.
+  const recorder = selectRecorder(state);
+  const answeredId = recorder?.phase === 'permission' ? recorder.occurrenceId : null;
+  return selectRingingOccurrences(state).filter(({ id }) => id !== answeredId);
+}
+
 /** Keeps the operating system's alarms and notifications equal to the schedule. */
 export function startAlarmSync(core: PairedCore): AlarmSync {
   const { clock, store, logError, onStop } = core;
@@ -50,10 +61,9 @@ export function startAlarmSync(core: PairedCore): AlarmSync {
   let isStopped = false;
   onStop(() => (isStopped = true));
 
-  /** In the foreground the alert speaks; in the background a notification rings instead. */
   async function updateNotifications(): Promise<void> {
     const state = store.getState();
-    const ringing = selectIsForeground(state) ? [] : selectRingingOccurrences(state);
+    const ringing = selectNotifiedOccurrences(state);
     await alarms.dismissNotifications(ringing.map(({ id }) => id));
     for (const occurrence of ringing) {
       await alarms.showNotification(buildAlarm(occurrence, clock.now(), selectLocale(state)));

@@ -8,9 +8,12 @@ export function pruneOccurrences(occurrences: Occurrence[], nowMs: number): Occu
   const confirmed = occurrences.filter(({ state }) => state === 'done');
   const latestConfirmedMs = Math.max(...confirmed.map(({ dueAt }) => Date.parse(dueAt)));
 
-  return occurrences.filter(({ state, dueAt, confirmedBy, videoPath }) => {
+  return occurrences.filter(({ state, dueAt, confirmedBy, videoPath, revision }) => {
     const dueMs = Date.parse(dueAt);
-    if (state === 'pending') return dueMs < nowMs + SCHEDULE_WINDOW_MS + RETENTION_MS;
+    if (state === 'pending') {
+      // Generating a reported occurrence again would restart its revision below the server's.
+      return revision > 0 || dueMs < nowMs + SCHEDULE_WINDOW_MS + RETENTION_MS;
+    }
     if (state !== 'done') return dueMs > nowMs - RETENTION_MS;
     // Counting from the latest confirmation keeps it when the clock is briefly far ahead.
     const retentionMs =

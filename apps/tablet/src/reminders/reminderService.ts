@@ -5,6 +5,7 @@ import type { PairedCore } from '../runtime/core';
 import { startAlarmSync } from './alarmSync';
 import { openReportOutbox } from './reportOutbox';
 import { type Scheduler, startScheduler } from './scheduler';
+import { selectReminders } from './scheduleSlice';
 import { openVideoOutbox, type VideoUpload } from './videoOutbox';
 
 export interface ReminderService {
@@ -16,19 +17,37 @@ export interface ReminderService {
   handleAlarm(): Promise<void>;
 }
 
+/** The first sync also covers `pairedAt`, a server time, because a new tablet's date can be wrong. */
+async function fetchOccurrences({
+  api,
+  circleId,
+  clock,
+  pairedAt,
+  store,
+}: PairedCore): Promise<Occurrence[]> {
+  const isFirstSync = selectReminders(store.getState()) === null;
+  const centerTimesMs = isFirstSync ? [Date.parse(pairedAt), clock.now()] : [clock.now()];
+  const lists = await Promise.all(
+    centerTimesMs.map(centerMs => {
+      const range = { from: toInstant(centerMs - DAY_MS), to: toInstant(centerMs + DAY_MS) };
+      return api.occurrences.listOccurrences(circleId, range);
+    })
+  );
+  return lists.flatMap(({ items }) => items);
+}
+
 export async function startReminders(core: PairedCore): Promise<ReminderService> {
-  const { adapters, api, circleId, clock, connection, onStop } = core;
+  const { adapters, api, circleId, connection, onStop } = core;
   const reportOutbox = await openReportOutbox(core);
   const scheduler = await startScheduler(core, reportOutbox);
   const videoOutbox = await openVideoOutbox(core, scheduler, reportOutbox);
   const alarmSync = startAlarmSync(core);
 
   const syncSchedule = connection.addSyncTask(async () => {
-    const range = { from: toInstant(clock.now() - DAY_MS), to: toInstant(clock.now() + DAY_MS) };
     // In this order, the reminders are never older than the occurrences.
-    const occurrences = await api.occurrences.listOccurrences(circleId, range);
+    const occurrences = await fetchOccurrences(core);
     const reminders = await api.reminders.listReminders(circleId);
-    await scheduler.applyServerState(reminders.items, occurrences.items);
+    await scheduler.applyServerState(reminders.items, occurrences);
     await alarmSync.recreateAlarms();
   });
   connection.socket.on('reminder:changed', syncSchedule);

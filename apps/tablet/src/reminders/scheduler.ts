@@ -1,4 +1,4 @@
-import { observeStore, type Outbox } from '@kinbell/client';
+import { createRetryingTask, observeStore, type Outbox } from '@kinbell/client';
 import {
   advanceOccurrence,
   type CancelTimer,
@@ -14,27 +14,32 @@ import {
 import { Mutex } from 'async-mutex';
 import { shallowEqual } from 'react-redux';
 
+import { waitWithTimeout } from '../activity/abortableTask';
 import { selectTimezone } from '../device/deviceSlice';
 import type { PairedCore } from '../runtime/core';
 import { mergeServerOccurrences } from './mergeServerOccurrences';
 import { pruneOccurrences } from './pruneOccurrences';
+import { createUnsavedReportSender } from './reportOutbox';
 import { type Schedule, scheduleChanged } from './scheduleSlice';
 import { getScheduleDifference, readSchedule } from './scheduleStorage';
 
 /** Bounds the delay with which a change of the system clock is noticed. */
 const MAX_REFRESH_DELAY_MS = 15_000;
 const RECONCILE_INTERVAL_MS = HOUR_MS;
+const WRITE_TIMEOUT_MS = 5000;
 
 type Transition = (occurrence: Occurrence, nowMs: number) => Occurrence;
 
 /**
  * The only writer of the schedule. Each method stores the result and its reports in one write
- * before publishing it, and resolves to false if that write failed. A failed write is retried, and
- * the result is published anyway, so that a full disk silences nothing.
+ * before publishing it, and resolves to false if that write failed or timed out. A failed write is
+ * retried, and the result is published and reported anyway, so that a full disk silences nothing.
  */
 export interface Scheduler {
   /** Recomputes each state from the clock. */
   refreshSchedule(): Promise<boolean>;
+  /** Updates or cancels the unresolved occurrences according to their reminders. */
+  reapplyReminders(): Promise<boolean>;
   applyTransition(occurrenceId: string, transition: Transition): Promise<boolean>;
   applyServerState(reminders: Reminder[], occurrences: Occurrence[]): Promise<boolean>;
 }
@@ -55,8 +60,9 @@ export async function startScheduler(
   core: PairedCore,
   reportOutbox: Outbox<Occurrence>
 ): Promise<Scheduler> {
-  const { clock, storage, store, logError, onStop } = core;
+  const { clock, storage, store, onStop } = core;
   const mutex = new Mutex();
+  const sendUnsavedReports = createUnsavedReportSender(core);
   let stored = await readSchedule(storage);
   let current = stored;
   let lastReconciliation = { timeMs: -Infinity, timezone: '' };
@@ -78,23 +84,31 @@ export async function startScheduler(
   }
 
   function isReconciliationDue(nowMs: number): boolean {
+    // No timer runs in the background, so a weekly reminder needs its next alarm as soon as it rings.
+    const hasNewlyDueOccurrence = current.occurrences
+      .map(({ dueAt }) => Date.parse(dueAt))
+      .some(dueMs => dueMs >= lastReconciliation.timeMs && dueMs < nowMs);
     return (
+      hasNewlyDueOccurrence ||
       nowMs < lastUpdateMs ||
       nowMs - lastReconciliation.timeMs >= RECONCILE_INTERVAL_MS ||
       selectTimezone(store.getState()) !== lastReconciliation.timezone
     );
   }
 
+  const writeSchedule = createRetryingTask(core, async () => {
+    const snapshot = current;
+    const { changedEntries, emptiedKeys, reports } = getScheduleDifference(stored, snapshot);
+    await reportOutbox.enqueue(reports, changedEntries);
+    stored = snapshot;
+    await storage.multiRemove(emptiedKeys);
+  });
+
   async function saveSchedule(): Promise<boolean> {
-    const { changedEntries, emptiedKeys, reports } = getScheduleDifference(stored, current);
-    try {
-      await reportOutbox.enqueue(reports, changedEntries);
-      stored = current;
-      await storage.multiRemove(emptiedKeys);
-    } catch (error) {
-      logError('Writing the schedule failed', error);
-    }
-    return stored === current;
+    await waitWithTimeout(clock, writeSchedule(), WRITE_TIMEOUT_MS);
+    const isSaved = stored === current;
+    if (!isSaved) sendUnsavedReports(getScheduleDifference(stored, current).reports);
+    return isSaved;
   }
 
   function publishSchedule(): void {
@@ -135,6 +149,7 @@ export async function startScheduler(
 
   return {
     refreshSchedule,
+    reapplyReminders: () => updateSchedule(reconcileSchedule),
     applyTransition: (occurrenceId, transition) =>
       updateSchedule(({ reminders, occurrences }, nowMs) => ({
         reminders,

@@ -59,6 +59,7 @@ export async function openVideoOutbox(
 
   const outbox: Outbox<VideoUpload> = await openOutbox(core, {
     name: 'videos',
+    isUnordered: true,
     async sendMutation(upload) {
       await waitForUndoExpiry(upload.occurrenceId);
       if (isUploadRequired(upload)) await uploadVideo(upload);

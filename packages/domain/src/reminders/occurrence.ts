@@ -45,7 +45,7 @@ export const occurrenceSchema = z
     snoozedUntil: instantSchema.nullable(),
     /** The senior answered no. */
     isDeclined: z.boolean(),
-    /** The senior confirmed, and the required video is outstanding. */
+    /** The senior confirmed or began recording, and only the video is outstanding. */
     isAwaitingVideo: z.boolean(),
     confirmedBy: confirmationMethodSchema.nullable(),
     confirmedAt: instantSchema.nullable(),

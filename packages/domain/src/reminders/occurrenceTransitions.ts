@@ -31,16 +31,33 @@ export function getNextRingTime({ state, dueAt, snoozedUntil }: Occurrence): num
   return state === 'snoozed' ? Date.parse(snoozedUntil ?? dueAt) : null;
 }
 
+/** True when `occurrence` rang or was missed only because a clock, since corrected, was ahead. */
+function isPremature(occurrence: Occurrence, nowMs: number): boolean {
+  const { state, dueAt, rangAt } = occurrence;
+  if (state === 'pending' || state === 'done') return false;
+  const isSkipped = state === 'missed' && rangAt === null;
+  return nowMs < (isSkipped ? getMissedDeadline(occurrence) : Date.parse(dueAt));
+}
+
+/** Keeps `revision`, so that a clock that is briefly behind rewrites no history on the server. */
+function resetOccurrence(occurrence: Occurrence): Occurrence {
+  return {
+    ...occurrence,
+    state: 'pending',
+    rangAt: null,
+    snoozeCount: 0,
+    snoozedUntil: null,
+    isDeclined: false,
+    missedReason: null,
+  };
+}
+
 /** Applies the transitions that the tablet's clock causes. */
 export function advanceOccurrence(occurrence: Occurrence, nowMs: number): Occurrence {
-  const isOverdue = nowMs >= getMissedDeadline(occurrence);
-  if (occurrence.state === 'missed' && occurrence.rangAt === null && !isOverdue) {
-    // The clock was ahead and has been corrected.
-    return advanceOccurrence({ ...occurrence, state: 'pending', missedReason: null }, nowMs);
-  }
+  if (isPremature(occurrence, nowMs)) return advanceOccurrence(resetOccurrence(occurrence), nowMs);
   if (isResolved(occurrence)) return occurrence;
 
-  if (isOverdue) {
+  if (nowMs >= getMissedDeadline(occurrence)) {
     // A pending occurrence never rang, so the tablet was off. Its revision stays, which leaves
     // the server's accurate `deviceOffline` in force.
     return occurrence.state === 'pending'
@@ -81,9 +98,7 @@ export function declineOccurrence(occurrence: Occurrence): Occurrence {
 }
 
 export function requestOccurrenceVideo(occurrence: Occurrence): Occurrence {
-  if (isResolved(occurrence) || !occurrence.requireVideo || occurrence.isAwaitingVideo) {
-    return occurrence;
-  }
+  if (isResolved(occurrence) || occurrence.isAwaitingVideo) return occurrence;
   return reviseOccurrence(occurrence, { isAwaitingVideo: true });
 }
 

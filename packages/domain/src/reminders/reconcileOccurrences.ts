@@ -54,9 +54,7 @@ function applyContent(occurrence: Occurrence, { title, note, requireVideo }: Rem
     occurrence.title === title &&
     occurrence.note === note &&
     occurrence.requireVideo === requireVideo;
-  if (isUnchanged) return occurrence;
-  const isAwaitingVideo = occurrence.isAwaitingVideo && requireVideo;
-  return { ...occurrence, title, note, requireVideo, isAwaitingVideo };
+  return isUnchanged ? occurrence : { ...occurrence, title, note, requireVideo };
 }
 
 /** An occurrence that the new `timezone` moves into the past becomes due at `nowMs`. */
