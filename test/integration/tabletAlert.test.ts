@@ -223,6 +223,17 @@ describe('undo', () => {
     ]);
   });
 
+  it('stands when a sync that read the confirmation completes afterwards', async () => {
+    const tablet = await startRingingTablet();
+    const { alerts, reminders } = tablet.getServices();
+    await tablet.speakTranscript('done');
+    await tablet.waitForSync();
+    const staleOccurrences = await listTestOccurrences(tablet.circle);
+    await alerts.undoReceipt();
+    await reminders.scheduler.applyServerState(tablet.reminders, staleOccurrences);
+    expect(tablet.listStates()).toEqual(['ringing']);
+  });
+
   it('expires after 10 s', async () => {
     const tablet = await startRingingTablet();
     await tablet.speakTranscript('done');

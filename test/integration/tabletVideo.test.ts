@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { activityReleased, activityRequested } from '../../apps/tablet/src/activity/activitySlice';
 import { selectRecorder } from '../../apps/tablet/src/alerts/alertSlice';
-import { listTestOccurrences } from '../fixtures/circles';
+import { listTestOccurrences, updateTestReminder } from '../fixtures/circles';
 import { setUpReminderTablet } from '../support/setUpReminderTablet';
 
 const { startTablet, runToTime, jumpToTime } = setUpReminderTablet();
@@ -72,6 +73,85 @@ describe('a reminder that requires a video', () => {
     await jumpToTime('08:00');
     await tablet.getServices().alerts.openRecorder(tablet.listOccurrences()[0].id);
     expect(tablet.listStates()).toEqual(['ringing']);
+  });
+
+  it('confirms with a video that is sent after the missed deadline', async () => {
+    const tablet = await confirmVideoReminder();
+    await jumpToTime('08:29');
+    await tablet.getServices().alerts.openRecorder(tablet.listOccurrences()[0].id);
+    await runToTime('08:30');
+    await sendRecording(tablet);
+    expect(tablet.listOccurrences()[0]).toMatchObject({ state: 'done', confirmedBy: 'video' });
+  });
+
+  it('closes the recorder when family pauses the reminder', async () => {
+    const tablet = await confirmVideoReminder();
+    await updateTestReminder(tablet.circle, tablet.reminders[0], { active: false });
+    await tablet.waitForSync();
+    expect(selectRecorder(tablet.getState())).toBeNull();
+  });
+
+  it('still requires the next video after a fallback during a call', async () => {
+    const tablet = await startTablet(['A', 'B'].map(title => ({ title, requireVideo: true })));
+    const { alerts, store } = tablet.getServices();
+    await jumpToTime('08:00');
+    store.dispatch(activityRequested('call'));
+    await alerts.confirmAlert(tablet.listOccurrences()[0].id, 'tap');
+    store.dispatch(activityReleased('call'));
+    await runToTime('08:01');
+    await tablet.speakTranscript('done');
+    expect(tablet.listStates()).toEqual(['done', 'ringing']);
+  });
+});
+
+describe('a dose that was taken but not yet confirmed', () => {
+  it('is not prompted again when family stops requiring the video', async () => {
+    const tablet = await confirmVideoReminder();
+    await updateTestReminder(tablet.circle, tablet.reminders[0], { requireVideo: false });
+    await tablet.waitForSync();
+    await runToTime('08:03');
+    expect(tablet.listPrompts().at(-1)).toContain('only the video is missing');
+  });
+
+  it('is not prompted again when the camera fails on the second attempt', async () => {
+    const tablet = await confirmVideoReminder();
+    await runToTime('08:03');
+    tablet.videoCapture.hasPermission = false;
+    await tablet.getServices().alerts.openRecorder(tablet.listOccurrences()[0].id);
+    await runToTime('08:04');
+    expect(tablet.synthesizer.listTexts().at(-1)).toBe(
+      "I can't use the camera, so no video is needed. Just to be sure: Blood pressure pill. Have you done it?"
+    );
+  });
+
+  it('is not prompted again when an optional video is recorded and never sent', async () => {
+    const tablet = await startTablet();
+    const { alerts } = tablet.getServices();
+    await jumpToTime('08:00');
+    await alerts.openRecorder(tablet.listOccurrences()[0].id);
+    alerts.setRecorderPhase('recording');
+    alerts.setRecorderPhase('preview', tablet.videoFiles.addRecording());
+    await runToTime('08:03');
+    expect(tablet.listPrompts().at(-1)).toContain('only the video is missing');
+  });
+
+  it('does not ring as a notification while the permission dialog pauses the app', async () => {
+    const tablet = await confirmVideoReminder(({ foreground, videoCapture }) => {
+      videoCapture.requestPermission = () => new Promise(() => foreground.setActive(false));
+    });
+    expect(tablet.alarms.displayed.size).toBe(0);
+  });
+});
+
+describe('simultaneous presses of Done and Record video', () => {
+  it('open only the receipt', async () => {
+    const tablet = await startTablet();
+    const { alerts } = tablet.getServices();
+    await jumpToTime('08:00');
+    const [{ id }] = tablet.listOccurrences();
+    void alerts.confirmAlert(id, 'tap');
+    void alerts.openRecorder(id);
+    expect(selectRecorder(tablet.getState())).toBeNull();
   });
 });
 

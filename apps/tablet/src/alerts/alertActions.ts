@@ -1,5 +1,6 @@
 import { declineOccurrence } from '@kinbell/domain';
 
+import { selectCurrentActivity } from '../activity/activitySlice';
 import type { ReminderService } from '../reminders/reminderService';
 import { selectOccurrence } from '../reminders/scheduleSlice';
 import type { PairedCore } from '../runtime/core';
@@ -23,7 +24,9 @@ export function createAlertActions(core: PairedCore, reminders: ReminderService)
     confirmAlert(occurrenceId, method) {
       const state = core.store.getState();
       const requiresVideo = selectOccurrence(state, occurrenceId)?.requireVideo;
-      return requiresVideo && !selectIsCameraUnavailable(state)
+      const canRecord =
+        !selectIsCameraUnavailable(state) && selectCurrentActivity(state) !== 'call';
+      return requiresVideo && canRecord
         ? recorderActions.openRecorder(occurrenceId, method)
         : receiptActions.storeConfirmation(occurrenceId, method);
     },

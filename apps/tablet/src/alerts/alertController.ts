@@ -1,4 +1,4 @@
-import { observeStore } from '@kinbell/client';
+import { observeStore, selectCurrentCall } from '@kinbell/client';
 import { getMissedDeadline, type Occurrence } from '@kinbell/domain';
 
 import { startAbortableTask } from '../activity/abortableTask';
@@ -9,7 +9,7 @@ import {
 } from '../activity/activitySlice';
 import { selectIsForeground, selectLocale } from '../device/deviceSlice';
 import { recorderMessages } from '../locales/recorderMessages';
-import { selectRingingOccurrences } from '../reminders/scheduleSlice';
+import { selectOccurrence, selectRingingOccurrences } from '../reminders/scheduleSlice';
 import type { PairedCore } from '../runtime/core';
 import type { TabletState } from '../state/store';
 import type { AlertActions } from './alertActions';
@@ -37,7 +37,9 @@ function getRingingPeriodId({ id, rangAt }: Occurrence): string {
 function selectSpeechStep(state: TabletState): SpeechStep {
   const activity = selectIsForeground(state) ? selectCurrentActivity(state) : null;
   const periodIds = selectRingingOccurrences(state).map(getRingingPeriodId);
-  if (activity === 'call') return { kind: 'callAnnouncement', periodIds };
+  // The ringtone would mask the call's only announcement.
+  const isRingtonePlaying = selectCurrentCall(state)?.phase === 'incoming';
+  if (activity === 'call' && !isRingtonePlaying) return { kind: 'callAnnouncement', periodIds };
   if (activity !== 'reminder') return { kind: 'none' };
 
   const locale = selectLocale(state);
@@ -56,11 +58,27 @@ function selectSpeechStep(state: TabletState): SpeechStep {
   return { kind: 'prompt', text: selectAlertPrompt(state), periodIds };
 }
 
+/** A change of the schedule waits for a reply in progress. Any other change interrupts it. */
+function selectCanFinishReply(state: TabletState): boolean {
+  const activity = selectCurrentActivity(state);
+  if (activity === 'call' || activity === 'safety') return false;
+  return selectIsForeground(state) && !selectReceipt(state) && !selectRecorder(state);
+}
+
+/** True when a call needs the camera, or family has cancelled the recorder's occurrence. */
+function selectMustCloseRecorder(state: TabletState): boolean {
+  const recorder = selectRecorder(state);
+  if (!recorder) return false;
+  return selectCurrentActivity(state) === 'call' || !selectOccurrence(state, recorder.occurrenceId);
+}
+
 /** Requests the `reminder` activity while an alert is open, and runs the alert's speech. */
 export function startAlertController(core: PairedCore, actions: AlertActions): void {
   const { clock, store, voice, logError, onStop } = core;
   const announcedPeriodIds = new Set<string>();
   let abortStep: (() => void) | undefined;
+  let runningStepKey = '';
+  let isReplyInProgress = false;
 
   async function announceDuringCall(signal: AbortSignal): Promise<void> {
     for (const occurrence of selectRingingOccurrences(store.getState())) {
@@ -75,20 +93,34 @@ export function startAlertController(core: PairedCore, actions: AlertActions): v
   }
 
   async function runStep(signal: AbortSignal): Promise<void> {
+    function handleTurnChange(isInProgress: boolean): void {
+      if (signal.aborted) return;
+      isReplyInProgress = isInProgress;
+      updateStep();
+    }
+
     const step = selectSpeechStep(store.getState());
     if (step.kind === 'statement') {
       await voice.speakText(step.text, { signal, hasMinimumVolume: true });
       // No reply is expected, but transcript listeners still receive a call for help.
-      while (step.listensAfterwards) await waitForFinalTranscript(core, Infinity, signal);
+      while (step.listensAfterwards) await waitForFinalTranscript(core, Infinity, { signal });
     }
     // On return from the background, an overdue occurrence is ringing until the scheduler has run.
     const ringing = selectRingingOccurrences(store.getState());
     if (ringing.some(occurrence => getMissedDeadline(occurrence) <= clock.now())) return;
     if (step.kind === 'callAnnouncement') await announceDuringCall(signal);
-    if (step.kind === 'prompt') await runPromptLoop(core, actions, signal);
+    if (step.kind === 'prompt') {
+      await runPromptLoop(core, actions, { signal, onTurnChange: handleTurnChange });
+    }
   }
 
-  function restartStep(): void {
+  function updateStep(): void {
+    const state = store.getState();
+    if (isReplyInProgress && selectCanFinishReply(state)) return;
+    const stepKey = JSON.stringify(selectSpeechStep(state));
+    if (stepKey === runningStepKey) return;
+    runningStepKey = stepKey;
+    isReplyInProgress = false;
     abortStep?.();
     abortStep = startAbortableTask(logError, runStep);
   }
@@ -102,10 +134,11 @@ export function startAlertController(core: PairedCore, actions: AlertActions): v
 
   onStop(() => abortStep?.());
   onStop(observeStore(store, selectIsAlertOpen, handleOpenChange));
-  onStop(observeStore(store, state => JSON.stringify(selectSpeechStep(state)), restartStep));
   onStop(
-    observeStore(store, selectCurrentActivity, activity => {
-      if (activity === 'call') actions.closeRecorder();
+    observeStore(store, selectMustCloseRecorder, mustClose => {
+      if (mustClose) actions.closeRecorder();
     })
   );
+  onStop(store.subscribe(updateStep));
+  updateStep();
 }

@@ -23,7 +23,7 @@ export function selectAlertPrompt(state: TabletState): string {
   if (!ringing[0]) return '';
   const locale = selectLocale(state);
   const t = alertMessages.getTranslator(locale);
-  const { title, note } = ringing[0];
+  const { title, note, isAwaitingVideo } = ringing[0];
   const values = { name: selectSeniorName(state), title };
   const titles = formatList(
     ringing.map(occurrence => occurrence.title),
@@ -31,13 +31,16 @@ export function selectAlertPrompt(state: TabletState): string {
   );
 
   // Repeating the title as a reminder, or its note, could prompt a second dose.
-  if (selectIsAskingForVideo(state)) {
+  if (isAwaitingVideo) {
     const otherTitles = formatList(
       ringing.slice(1).map(occurrence => occurrence.title),
       locale
     );
     const others = otherTitles && t('otherReminders', { titles: otherTitles });
-    return joinSentences([t('videoPrompt', values), others], locale);
+    const sentences = selectIsAskingForVideo(state)
+      ? [t('videoPrompt', values), others]
+      : [t('cameraUnavailable'), others, t('repeatedQuestion', { title })];
+    return joinSentences(sentences, locale);
   }
   return joinSentences(
     [

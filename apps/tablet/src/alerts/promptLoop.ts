@@ -11,7 +11,7 @@ import { selectLocale } from '../device/deviceSlice';
 import { alertMessages, EXPECTED_REPLIES } from '../locales/alertMessages';
 import { selectRingingOccurrences } from '../reminders/scheduleSlice';
 import type { PairedCore } from '../runtime/core';
-import type { TranscriptResult } from '../voice/recognizeTurn';
+import { SILENCE_TIMEOUT_MS, type TranscriptResult } from '../voice/recognizeTurn';
 import type { AlertActions } from './alertActions';
 import { selectAlertPrompt, selectIsAskingForVideo } from './alertSpeech';
 
@@ -27,20 +27,34 @@ function getNextPromptTime(rangMs: number, nowMs: number): number {
   return nextIndex < PROMPT_COUNT ? rangMs + nextIndex * PROMPT_INTERVAL_MS : Infinity;
 }
 
+export interface ReplyOptions {
+  signal: AbortSignal;
+  /** Receives true when a turn's first words are heard, and false when the turn has ended. */
+  onTurnChange?(isInProgress: boolean): void;
+}
+
 /** Resolves to the next final transcript, or to null at `deadlineMs`. */
 export async function waitForFinalTranscript(
   { clock, store, voice }: PairedCore,
   deadlineMs: number,
-  signal: AbortSignal
+  { signal, onTurnChange }: ReplyOptions
 ): Promise<TranscriptResult | null> {
   const expectedPhrases = EXPECTED_REPLIES[selectLocale(store.getState())];
+  let earliestStartMs = -Infinity;
   while (clock.now() < deadlineMs) {
-    const result = await voice.listenForTurn({
-      signal,
-      timeoutMs: deadlineMs - clock.now(),
-      expectedPhrases,
-    });
-    if (result.status === 'transcript' && result.isFinal) return result;
+    const result = await voice
+      .listenForTurn({
+        signal,
+        timeoutMs: deadlineMs - clock.now(),
+        expectedPhrases,
+        onInterimTranscript: () => onTurnChange?.(true),
+      })
+      .finally(() => onTurnChange?.(false));
+    if (result.status === 'transcript') {
+      if (result.isFinal && result.startedMs >= earliestStartMs) return result;
+      // Speech right after a discarded turn may be the rest of its sentence: "not … done".
+      earliestStartMs = result.isFinal ? -Infinity : clock.now() + SILENCE_TIMEOUT_MS;
+    }
     if (result.status === 'failed') {
       await waitForDelay(
         clock,
@@ -56,8 +70,9 @@ export async function waitForFinalTranscript(
 export async function runPromptLoop(
   core: PairedCore,
   actions: AlertActions,
-  signal: AbortSignal
+  options: ReplyOptions
 ): Promise<void> {
+  const { signal } = options;
   const ringing = selectRingingOccurrences(core.store.getState());
   // The occurrence that began ringing last gets all of its prompts.
   const rangMs = Date.parse(ringing.at(-1)!.rangAt!);
@@ -66,25 +81,24 @@ export async function runPromptLoop(
     const isQuestionSpoken = await core.voice.speakText(prompt, { signal, isPrompt: true });
     const deadlineMs = getNextPromptTime(rangMs, core.clock.now());
     await handleReplies(core, actions, {
+      ...options,
       occurrence: ringing[0]!,
       isQuestionSpoken,
       deadlineMs,
-      signal,
     });
   }
 }
 
-interface ReplyPeriod {
+interface ReplyPeriod extends ReplyOptions {
   occurrence: Occurrence;
   isQuestionSpoken: boolean;
   deadlineMs: number;
-  signal: AbortSignal;
 }
 
 async function handleReplies(
   core: PairedCore,
   actions: AlertActions,
-  { occurrence, isQuestionSpoken, deadlineMs, signal }: ReplyPeriod
+  { occurrence, isQuestionSpoken, deadlineMs, signal, onTurnChange }: ReplyPeriod
 ): Promise<void> {
   const { clock, store, voice } = core;
   const locale = selectLocale(store.getState());
@@ -94,7 +108,7 @@ async function handleReplies(
   let canRepeatQuestion = !selectIsAskingForVideo(store.getState());
 
   for (;;) {
-    const result = await waitForFinalTranscript(core, deadlineMs, signal);
+    const result = await waitForFinalTranscript(core, deadlineMs, { signal, onTurnChange });
     if (!result) return;
     const reply = classifyReply(result.transcript, locale, occurrence);
     const isInWindow = result.startedMs <= windowEndMs;

@@ -102,6 +102,8 @@ export function createReceiptActions(
       await scheduler.applyTransition(previous.id, occurrence =>
         undoConfirmation(occurrence, previous)
       );
+      // Edits that arrived during the receipt skipped the occurrence, because it was done.
+      await scheduler.reapplyReminders();
       closeReceipt();
     },
 

@@ -5,10 +5,16 @@ import {
   requestOccurrenceVideo,
 } from '@kinbell/domain';
 
-import { selectCurrentActivity } from '../activity/activitySlice';
 import type { ReminderService } from '../reminders/reminderService';
+import { selectOccurrence } from '../reminders/scheduleSlice';
 import type { PairedCore } from '../runtime/core';
-import { cameraFailed, type Recorder, recorderChanged, selectRecorder } from './alertSlice';
+import {
+  cameraFailed,
+  type Recorder,
+  recorderChanged,
+  selectReceipt,
+  selectRecorder,
+} from './alertSlice';
 import type { ReceiptActions } from './receiptActions';
 
 /** An unattended recorder closes after this time, so that the alert prompts again. */
@@ -53,6 +59,10 @@ export function createRecorderActions(
     // An interrupted recording also delivers a file, after its recorder has closed.
     if (!recorder) return deleteRecording(videoUri);
     replaceRecorder({ ...recorder, phase, videoUri: videoUri ?? null });
+    // The dose may be taken on camera, so an unsent optional video also ends its prompts.
+    if (phase === 'recording') {
+      void scheduler.applyTransition(recorder.occurrenceId, requestOccurrenceVideo);
+    }
   }
 
   async function handleCameraFailure(): Promise<void> {
@@ -64,8 +74,7 @@ export function createRecorderActions(
     closeRecorder();
   }
 
-  async function requestCamera(): Promise<boolean> {
-    if (selectCurrentActivity(store.getState()) === 'call') return false;
+  function requestCamera(): Promise<boolean> {
     return adapters.videoCapture.requestPermission().catch(error => {
       logError('Requesting camera permission failed', error);
       return false;
@@ -74,14 +83,17 @@ export function createRecorderActions(
 
   return {
     async openRecorder(occurrenceId, fallbackMethod) {
-      if (selectRecorder(store.getState())) return;
+      const state = store.getState();
+      if (selectRecorder(state) || selectReceipt(state)) return;
       replaceRecorder({
         occurrenceId,
         fallbackMethod: fallbackMethod ?? null,
         phase: 'permission',
         videoUri: null,
       });
-      await scheduler.applyTransition(occurrenceId, requestOccurrenceVideo);
+      if (selectOccurrence(state, occurrenceId)?.requireVideo) {
+        await scheduler.applyTransition(occurrenceId, requestOccurrenceVideo);
+      }
       if (await requestCamera()) setRecorderPhase('ready');
       else await handleCameraFailure();
     },
