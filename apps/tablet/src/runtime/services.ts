@@ -59,7 +59,9 @@ export async function startServices(
   const callRequests = await openCallRequestSender(core);
   startSafetyController(core, callRequests, startSoundtrackGuard(core));
   const conversation = startConversation(core, callRequests);
-  await startRoutineController(core, reminders.scheduler, callRequests);
+  await startRoutineController(core, reminders.scheduler, callRequests).catch(error =>
+    core.logError('Starting routines failed', error)
+  );
   startPhotoSync(core);
   const photoFrame = startPhotoFrameController(core);
   const media = startMedia(core);

@@ -2,6 +2,7 @@ import {
   callSlice,
   connectionSlice,
   createPersistence,
+  isolateSubscribers,
   type Persistor,
   type RuntimeScope,
   todoSlice,
@@ -55,5 +56,8 @@ export async function openStore(
     // The development checks traverse every occurrence on each action.
     middleware: getDefault => getDefault({ immutableCheck: false, serializableCheck: false }),
   });
-  return { store, persistor: await rehydrateStore(store) };
+  return {
+    store: isolateSubscribers(store, scope.logError),
+    persistor: await rehydrateStore(store),
+  };
 }

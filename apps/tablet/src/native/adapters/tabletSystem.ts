@@ -3,6 +3,9 @@ import { type TurboModule, TurboModuleRegistry } from 'react-native';
 interface TabletSystemModule extends TurboModule {
   /** Creates a notification channel that rings at alarm volume. An existing one keeps its sound. */
   createAlarmChannel(channelId: string): Promise<void>;
+  /** Loops the default ringtone on the alarm stream, at 70% volume or more, for `timeoutMs`. */
+  startRingtone(timeoutMs: number): Promise<void>;
+  stopRingtone(): Promise<void>;
   canUseFullScreenIntent(): Promise<boolean>;
   /** Resolves to true while Do Not Disturb mutes alarms or media. */
   isMutedByDoNotDisturb(): Promise<boolean>;
