@@ -12,6 +12,7 @@ import { MediaView } from './src/native/adapters/MediaView';
 import { imageFiles } from './src/native/adapters/imageFiles';
 import { createSpeechRecognizer } from './src/native/adapters/speechRecognizer';
 import { createSpeechSynthesizer } from './src/native/adapters/speechSynthesizer';
+import { createTabletCallMedia } from './src/native/adapters/tabletCallMedia';
 import { videoCapture } from './src/native/adapters/videoCapture';
 import { videoFiles } from './src/native/adapters/videoFiles';
 import type { TabletAdapters } from './src/native/tabletAdapters';
@@ -23,7 +24,7 @@ const adapters: TabletAdapters = {
   ...platform,
   alarms: alarmScheduler,
   audioOutput: createAudioOutput(platform),
-  callMedia,
+  callMedia: createTabletCallMedia(platform, callMedia),
   CallVideo,
   deviceSetup: createDeviceSetup(platform),
   MediaView,

@@ -19,6 +19,7 @@ import {
   createSpeechSynthesizer,
   MIN_RELOAD_INTERVAL_MS,
 } from '../../apps/tablet/src/native/adapters/speechSynthesizer';
+import { createTabletCallMedia } from '../../apps/tablet/src/native/adapters/tabletCallMedia';
 import { tabletSystem } from '../../apps/tablet/src/native/adapters/tabletSystem';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createFakePlatformAdapters } from '../fakes/fakePlatform';
@@ -41,7 +42,12 @@ jest.mock('expo-speech-recognition', () => ({
   ),
 }));
 jest.mock('../../apps/tablet/src/native/adapters/tabletSystem', () => ({
-  tabletSystem: { createAlarmChannel: jest.fn(), listOfflineVoiceIds: jest.fn() },
+  tabletSystem: {
+    createAlarmChannel: jest.fn(),
+    listOfflineVoiceIds: jest.fn(),
+    startRingtone: jest.fn(),
+    stopRingtone: jest.fn(),
+  },
 }));
 // Only Notifee's native module is mocked, so its own validation of each notification runs.
 jest.mock('@notifee/react-native', () => {
@@ -343,5 +349,23 @@ describe('device setup', () => {
     const checkResult = createDeviceSetup(platform).runCheck('speechRecognition', 'en');
     platform.clock.advance(CHECK_TIMEOUT_MS);
     await expect(checkResult).rejects.toThrow('speechRecognition timed out');
+  });
+});
+
+describe('tabletCallMedia', () => {
+  const sharedMedia = { setAudioMode: jest.fn() };
+
+  test('rings on the alarm stream instead of the ring stream', () => {
+    tabletSystem.startRingtone.mockResolvedValue();
+    createTabletCallMedia(platform, sharedMedia).setAudioMode('ringtone');
+    expect(tabletSystem.startRingtone).toHaveBeenCalledWith(45_000);
+    expect(sharedMedia.setAudioMode).not.toHaveBeenCalled();
+  });
+
+  test.each(['speaker', 'off'])('stops the ringtone and applies mode %s', mode => {
+    tabletSystem.stopRingtone.mockResolvedValue();
+    createTabletCallMedia(platform, sharedMedia).setAudioMode(mode);
+    expect(tabletSystem.stopRingtone).toHaveBeenCalled();
+    expect(sharedMedia.setAudioMode).toHaveBeenCalledWith(mode);
   });
 });
