@@ -6,11 +6,9 @@ import { waitUntil } from './waitUntil';
 
 const START_TIMEOUT_MS = 50_000;
 
-/** Runs the production entry point, with `variables` as its whole environment. */
-export function spawnServerProcess(variables) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
-    env: variables,
-  });
+/** Runs the production bundle, with `variables` as its whole environment. */
+export function spawnServerProcess(bundlePath: string, variables) {
+  const child = spawn(process.execPath, [bundlePath], { env: variables });
   const closure = once(child, 'close');
   const logEntries = [];
   const errorLines = [];
@@ -20,6 +18,7 @@ export function spawnServerProcess(variables) {
   const server = {
     url: '',
     jwtSecret: variables.JWT_SECRET,
+    logEntries,
     errorLines,
     findLogEntry: (message: string) => logEntries.find(entry => entry.msg === message),
     /** Lists the entries at level `warn` or above. */

@@ -1,6 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
 import { Client } from 'pg';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 
+import { bundleServer } from '../../apps/server/bundleServer';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createTestCircle } from '../fixtures/circles';
 import { startDatabaseProxy } from './databaseProxy';
@@ -13,10 +18,12 @@ import { waitUntil } from './waitUntil';
 
 /** Provides a Vitest file with what production processes share: database, media and SMTP. */
 export function setUpDeployment() {
+  const bundlePath = resolve(`apps/server/dist/test-${randomUUID()}.js`);
   const servers = [];
   let environment, databaseClient;
 
   beforeAll(async () => {
+    await bundleServer(bundlePath);
     environment = await createTestEnvironment();
     databaseClient = new Client(environment.variables.DATABASE_URL);
     await databaseClient.connect();
@@ -33,12 +40,12 @@ export function setUpDeployment() {
     await Promise.all(servers.map(server => server.stop('SIGKILL')));
     deployment.databaseProxy.close();
     await Promise.all([deployment.smtp.close(), databaseClient.end()]);
-    await environment.remove();
+    await Promise.all([environment.remove(), rm(bundlePath), rm(`${bundlePath}.map`)]);
   });
 
   const deployment = {
     spawnServer(overrides = {}) {
-      const server = spawnServerProcess({ ...deployment.variables, ...overrides });
+      const server = spawnServerProcess(bundlePath, { ...deployment.variables, ...overrides });
       servers.push(server);
       return server;
     },
@@ -61,11 +68,13 @@ export function setUpDeployment() {
   return deployment;
 }
 
-/** Starts both apps of a new circle on a running clock. The circle's agents use `tabletServer`. */
+/** Starts both apps of a new circle in UTC, on a running clock. Its agents use `tabletServer`. */
 export async function startCircleClients({ tabletServer, phoneServer }) {
   const clock = createFakeClock(Date.now(), { isRunning: true });
-  const circle = await createTestCircle(tabletServer);
-  const tablet = await startTodoTablet({ url: tabletServer.url, clock }, circle);
+  const circle = await createTestCircle(tabletServer, { timezone: 'UTC' });
+  const tablet = await startTodoTablet({ url: tabletServer.url, clock }, circle, adapters => {
+    adapters.systemSettings.timezone = 'UTC';
+  });
   const phone = await startTodoPhone({ url: phoneServer.url, clock }, circle);
   return { circle, tablet, phone };
 }

@@ -26,8 +26,8 @@ function addTodoMethods(client, circle) {
   });
 }
 
-export async function startTodoTablet(app, circle) {
-  return addTodoMethods(await startTestTablet(app, { circle }), circle);
+export async function startTodoTablet(app, circle, configureAdapters?) {
+  return addTodoMethods(await startTestTablet(app, { circle, configureAdapters }), circle);
 }
 
 export async function startTodoPhone(app, circle, account = circle.owner) {
