@@ -1,12 +1,18 @@
 import { z } from 'zod';
 
-import { createTextSchema, normalizeCode, sixDigitCodeSchema } from '../api/fields';
+import {
+  createTextSchema,
+  normalizeCode,
+  sixDigitCodeSchema,
+  storableStringSchema,
+} from '../api/fields';
 import { type Locale, localeSchema } from '../i18n/locale';
 
 export const MAX_NAME_LENGTH = 60;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const ALPHANUMERIC_CODE_LENGTH = 8;
+const MAX_REFRESH_TOKEN_LENGTH = 128;
 
 export interface Account {
   id: string;
@@ -37,7 +43,7 @@ const emailSchema = z
   .pipe(z.email('must be an email address').max(254));
 
 // Keyboards encode the same visible password differently, as with a decomposed or full-width letter.
-const passwordSchema = z.string().normalize('NFKC').max(MAX_PASSWORD_LENGTH);
+const passwordSchema = storableStringSchema.normalize('NFKC').max(MAX_PASSWORD_LENGTH);
 const currentPasswordSchema = passwordSchema.min(1);
 const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
 
@@ -68,7 +74,9 @@ export const loginSchema = z.object({
 });
 export type LoginInput = z.input<typeof loginSchema>;
 
-export const refreshSchema = z.object({ refreshToken: z.string().min(1) });
+export const refreshSchema = z.object({
+  refreshToken: storableStringSchema.min(1).max(MAX_REFRESH_TOKEN_LENGTH),
+});
 
 export const emailVerificationSchema = z.object({ code: sixDigitCodeSchema });
 export type EmailVerificationInput = z.input<typeof emailVerificationSchema>;

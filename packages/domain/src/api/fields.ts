@@ -4,10 +4,16 @@ import { z } from 'zod';
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
+export const storableStringSchema = z
+  .string()
+  .refine(
+    text => !UNSTORABLE_CHARACTER_PATTERN.test(text),
+    'must not contain a NUL character or an unpaired surrogate'
+  );
+
 /** Trimmed text whose length is counted in Unicode code points. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
-  return z
-    .string()
+  return storableStringSchema
     .trim()
     .normalize('NFC')
     .superRefine((text, context) => {
@@ -16,9 +22,6 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
         context.addIssue(
           `must contain ${minLength} to ${maxLength} characters, received ${length}`
         );
-      }
-      if (UNSTORABLE_CHARACTER_PATTERN.test(text)) {
-        context.addIssue('must not contain a NUL character or an unpaired surrogate');
       }
     });
 }
