@@ -6,11 +6,12 @@ import {
   type Occurrence,
   SECOND_MS,
 } from '@kinbell/domain';
-import { and, eq, like, lt, ne, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, like, lt, ne, notExists, type SQL, sql } from 'drizzle-orm';
 
 import { lockCircle } from '../circles/circleQueries';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { defineStatement } from '../db/defineStatement';
 import { HttpError } from '../http/httpError';
 import { mediaFiles } from '../media/mediaTables';
 import { queueOccurrenceNotifications } from '../notifications/notificationQueue';
@@ -67,33 +68,45 @@ async function requireVideo(db: Database, circleId: string, videoPath: string): 
   }
 }
 
-function matchOccurrence({ circleId, id }: Occurrence): SQL | undefined {
+function matchOccurrence({
+  circleId,
+  id,
+}: Record<'circleId' | 'id', string | SQL>): SQL | undefined {
   return and(eq(occurrences.circleId, circleId), eq(occurrences.id, id));
 }
 
-/** The usual case, in one statement: a newer report of a stored occurrence that was never missed. */
-async function updateWithoutNotification(db: Database, occurrence: Occurrence): Promise<boolean> {
-  if (occurrence.state === 'missed') return false;
+const getUpdateStatement = defineStatement(db => {
+  const report = Object.fromEntries(
+    Object.keys(getTableColumns(occurrences)).map(name => [name, sql`${sql.placeholder(name)}`])
+  ) as Record<keyof Occurrence, SQL>;
   const notifiedMembers = db
     .select({ accountId: notifiedOccurrences.accountId })
     .from(notifiedOccurrences)
     .where(
       and(
-        eq(notifiedOccurrences.circleId, occurrence.circleId),
-        eq(notifiedOccurrences.occurrenceId, occurrence.id)
+        eq(notifiedOccurrences.circleId, report.circleId),
+        eq(notifiedOccurrences.occurrenceId, report.id)
       )
     );
-  const { rowCount } = await db
+  return db
     .update(occurrences)
-    .set(occurrence)
+    .set(report)
     .where(
       and(
-        matchOccurrence(occurrence),
-        lt(occurrences.revision, occurrence.revision),
+        matchOccurrence(report),
+        eq(occurrences.reminderId, report.reminderId),
+        lt(occurrences.revision, report.revision),
         ne(occurrences.state, 'missed'),
         notExists(notifiedMembers)
       )
-    );
+    )
+    .prepare('update_occurrence');
+});
+
+/** The usual case, in one statement: a newer report of a stored occurrence that was never missed. */
+async function updateWithoutNotification(db: Database, occurrence: Occurrence): Promise<boolean> {
+  if (occurrence.state === 'missed') return false;
+  const { rowCount } = await getUpdateStatement(db).execute(occurrence);
   return rowCount === 1;
 }
 
@@ -105,6 +118,12 @@ async function storeWithNotification(
   await lockCircle(transaction, occurrence.circleId);
   const hasSameId = matchOccurrence(occurrence);
   const [stored] = await transaction.select().from(occurrences).where(hasSameId).for('update');
+  if (stored && stored.reminderId !== occurrence.reminderId) {
+    throw new HttpError(
+      'invalidInput',
+      `reminderId: must be ${stored.reminderId}, received ${occurrence.reminderId}`
+    );
+  }
   if (stored && stored.revision >= occurrence.revision) return { latest: stored, isStored: false };
 
   // A cancelled occurrence keeps its outcome as history, but is neither restored nor announced.

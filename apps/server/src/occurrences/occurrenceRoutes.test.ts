@@ -45,6 +45,18 @@ describe('PUT /circles/:circleId/occurrences/:id', () => {
     await expect.poll(() => listEvents('occurrence:updated')).toMatchObject([CONFIRMATION]);
   });
 
+  it('stores every field of a report', async () => {
+    const changes = {
+      ...CONFIRMATION,
+      note: null,
+      rangAt: occurrence.dueAt,
+      snoozeCount: 2,
+      revision: 4,
+    };
+    await reportOccurrence(circle, occurrence, changes).expect(200);
+    expect(await listTestOccurrences(circle)).toEqual([{ ...occurrence, ...changes }]);
+  });
+
   it('keeps the highest revision', async () => {
     await reportOccurrence(circle, occurrence, { ...CONFIRMATION, revision: 2 });
     await reportOccurrence(circle, occurrence, { state: 'ringing', revision: 1 });

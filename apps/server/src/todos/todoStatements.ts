@@ -4,6 +4,7 @@ import type { TodoItem, TodoUpdateInput } from '@kinbell/domain';
 import { type SQL, sql, type WithSubquery } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
+import { defineStatement } from '../db/defineStatement';
 import { todos } from './todoTables';
 
 const NEXT_VERSION = sql`(select version from list)`;
@@ -18,12 +19,10 @@ export interface TodoRowUpdate extends TodoUpdateInput {
   idempotencyKey?: string;
 }
 
-interface UpdateStatement {
-  execute(parameters: Record<keyof TodoRowUpdate, unknown>): Promise<TodoItem[]>;
-}
-
-// Building and planning the update take longer than running it, so it is prepared once.
-const updateStatements = new WeakMap<Database, UpdateStatement>();
+type NewTodoRow = Pick<
+  TodoItem,
+  'id' | 'circleId' | 'text' | 'createdBy' | 'createdAt' | 'updatedAt'
+>;
 
 function defineCte(db: Database, name: string, query: SQL): WithSubquery {
   return db.$with(name, {}).as(query);
@@ -43,11 +42,30 @@ function defineListCte(db: Database, changeQuery: SQL): WithSubquery {
   );
 }
 
-function defineParameter(name: keyof TodoRowUpdate, type: string): SQL {
+function defineParameter(name: keyof NewTodoRow | keyof TodoRowUpdate, type: string): SQL {
   return sql`${sql.placeholder(name)}::${sql.raw(type)}`;
 }
 
-function prepareUpdate(db: Database): UpdateStatement {
+const getInsertStatement = defineStatement(db => {
+  const circleId = defineParameter('circleId', 'uuid');
+  return db
+    .with(defineListCte(db, sql`select ${circleId}, 1`))
+    .insert(todos)
+    .values({
+      id: defineParameter('id', 'uuid'),
+      circleId,
+      text: defineParameter('text', 'text'),
+      createdBy: defineParameter('createdBy', 'uuid'),
+      createdAt: defineParameter('createdAt', 'timestamptz'),
+      updatedAt: defineParameter('updatedAt', 'timestamptz'),
+      createdVersion: NEXT_VERSION,
+      version: NEXT_VERSION,
+    })
+    .returning()
+    .prepare('insert_todo');
+});
+
+const getUpdateStatement = defineStatement(db => {
   const circleId = defineParameter('circleId', 'uuid');
   const id = defineParameter('id', 'uuid');
   const text = defineParameter('text', 'text');
@@ -99,18 +117,11 @@ function prepareUpdate(db: Database): UpdateStatement {
     .where(sql`circle_id = ${circleId} and id = ${id} and exists (select from list)`)
     .returning()
     .prepare('update_todo');
-}
+});
 
 /** Rejects with a unique violation when `values.id` exists. */
-export async function insertTodoRow(
-  db: Database,
-  values: Pick<TodoItem, 'id' | 'circleId' | 'text' | 'createdBy' | 'createdAt' | 'updatedAt'>
-): Promise<TodoItem> {
-  const [item] = await db
-    .with(defineListCte(db, sql`select ${values.circleId}::uuid, 1`))
-    .insert(todos)
-    .values({ ...values, createdVersion: NEXT_VERSION, version: NEXT_VERSION })
-    .returning();
+export async function insertTodoRow(db: Database, values: NewTodoRow): Promise<TodoItem> {
+  const [item] = await getInsertStatement(db).execute(values);
   return item!;
 }
 
@@ -122,9 +133,7 @@ export async function updateTodoRow(
   db: Database,
   update: TodoRowUpdate
 ): Promise<TodoItem | undefined> {
-  const statement = updateStatements.get(db) ?? prepareUpdate(db);
-  updateStatements.set(db, statement);
-  const [item] = await statement.execute({
+  const [item] = await getUpdateStatement(db).execute({
     text: null,
     done: null,
     completedBy: null,
