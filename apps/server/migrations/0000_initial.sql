@@ -45,6 +45,7 @@ CREATE TABLE "calls" (
 	"caller_id" uuid NOT NULL,
 	"session_id" uuid NOT NULL,
 	"device_id" uuid NOT NULL,
+	"room_name" text NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	"state" text NOT NULL,
@@ -109,14 +110,27 @@ CREATE TABLE "service_uptime" (
 --> statement-breakpoint
 CREATE TABLE "media_files" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"circle_id" uuid NOT NULL,
+	"circle_id" uuid,
+	"account_id" uuid,
 	"content_type" text NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "media_items" (
+	"id" uuid NOT NULL,
+	"circle_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"source_ref" text NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "media_items_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	CONSTRAINT "media_items_circle_id_id_pk" PRIMARY KEY("circle_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "call_requests" (
 	"circle_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "call_requests_circle_id_id_pk" PRIMARY KEY("circle_id","id")
 );
 --> statement-breakpoint
@@ -150,6 +164,7 @@ CREATE TABLE "notified_occurrences" (
 	"occurrence_id" uuid NOT NULL,
 	"state" text NOT NULL,
 	"notification_id" uuid NOT NULL,
+	"notified_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "notified_occurrences_circle_id_occurrence_id_account_id_pk" PRIMARY KEY("circle_id","occurrence_id","account_id")
 );
 --> statement-breakpoint
@@ -178,6 +193,20 @@ CREATE TABLE "occurrences" (
 	"missed_reason" text,
 	"revision" integer NOT NULL,
 	CONSTRAINT "occurrences_circle_id_id_pk" PRIMARY KEY("circle_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"circle_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"path" text NOT NULL,
+	"caption" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "server_processes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seen_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
@@ -272,7 +301,9 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_circle_id_circles_id_fk" F
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "media_files" ADD CONSTRAINT "media_files_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_items" ADD CONSTRAINT "media_items_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_requests" ADD CONSTRAINT "call_requests_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_outages" ADD CONSTRAINT "device_outages_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "missed_emails" ADD CONSTRAINT "missed_emails_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -282,6 +313,9 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_account_id_accounts_id
 ALTER TABLE "notified_occurrences" ADD CONSTRAINT "notified_occurrences_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notified_occurrences" ADD CONSTRAINT "notified_occurrences_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_reminder_fk" FOREIGN KEY ("circle_id","reminder_id") REFERENCES "public"."reminders"("circle_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_id_media_files_id_fk" FOREIGN KEY ("id") REFERENCES "public"."media_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_sender_id_accounts_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routine_runs" ADD CONSTRAINT "routine_runs_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routines" ADD CONSTRAINT "routines_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -301,12 +335,16 @@ CREATE INDEX "circles_owner_id_index" ON "circles" USING btree ("owner_id");--> 
 CREATE INDEX "circles_scheduled_at_index" ON "circles" USING btree ("scheduled_at");--> statement-breakpoint
 CREATE INDEX "invitations_circle_id_index" ON "invitations" USING btree ("circle_id");--> statement-breakpoint
 CREATE INDEX "memberships_account_id_index" ON "memberships" USING btree ("account_id");--> statement-breakpoint
-CREATE INDEX "media_files_circle_id_index" ON "media_files" USING btree ("circle_id");--> statement-breakpoint
+CREATE INDEX "media_files_circle_id_account_id_index" ON "media_files" USING btree ("circle_id","account_id");--> statement-breakpoint
+CREATE INDEX "media_files_account_id_index" ON "media_files" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "media_files_expires_at_index" ON "media_files" USING btree ("expires_at") WHERE expires_at is not null;--> statement-breakpoint
 CREATE INDEX "notifications_attempt_count_next_attempt_at_index" ON "notifications" USING btree ("attempt_count","next_attempt_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_mergeable_index" ON "notifications" USING btree ("circle_id","account_id","kind") WHERE attempt_count = 0 and kind in ('missed', 'correction');--> statement-breakpoint
 CREATE INDEX "notified_occurrences_account_id_index" ON "notified_occurrences" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "occurrences_circle_id_due_at_index" ON "occurrences" USING btree ("circle_id","due_at");--> statement-breakpoint
 CREATE INDEX "occurrences_unresolved_index" ON "occurrences" USING btree ("due_at") WHERE "occurrences"."state" in ('pending', 'ringing', 'snoozed');--> statement-breakpoint
+CREATE INDEX "photos_circle_id_created_at_index" ON "photos" USING btree ("circle_id","created_at");--> statement-breakpoint
+CREATE INDEX "photos_sender_id_index" ON "photos" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "routine_runs_circle_id_ran_at_index" ON "routine_runs" USING btree ("circle_id","ran_at");--> statement-breakpoint
 CREATE INDEX "todo_idempotency_keys_created_at_index" ON "todo_idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "todos_circle_id_completed_at_index" ON "todos" USING btree ("circle_id","completed_at") WHERE deleted_at is null;--> statement-breakpoint
