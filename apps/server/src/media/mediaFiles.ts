@@ -3,7 +3,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { DAY_MS, MEDIA_PATH_PREFIX, toInstant } from '@kinbell/domain';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, isNull, type SQL, sql } from 'drizzle-orm';
 
 import { ConfigError, type ServerConfig } from '../config';
 import type { ServerContext } from '../context';
@@ -43,7 +43,7 @@ export async function storeMediaFile(
   try {
     await writeFile(resolve(config.MEDIA_DIRECTORY, id), content, { flush: true, mode: 0o600 });
   } catch (error) {
-    await deleteMediaFile(context, id);
+    await deleteMediaFiles(context, [id]);
     throw error;
   }
   return MEDIA_PATH_PREFIX + id;
@@ -60,14 +60,26 @@ export async function deleteDetachedMedia(context: ServerContext): Promise<void>
     .select({ id: mediaFiles.id })
     .from(mediaFiles)
     .where(and(isNull(mediaFiles.circleId), isNull(mediaFiles.accountId)));
-  for (const { id } of detachedFiles) {
-    await deleteMediaFile(context, id).catch((error: unknown) =>
-      context.logger.error({ err: error }, `Deleting media file ${id} failed`)
-    );
-  }
+  await deleteMediaFiles(
+    context,
+    detachedFiles.map(({ id }) => id)
+  );
 }
 
-async function deleteMediaFile({ config, db }: ServerContext, id: string): Promise<void> {
-  await rm(resolve(config.MEDIA_DIRECTORY, id), { force: true });
-  await db.delete(mediaFiles).where(eq(mediaFiles.id, id));
+async function deleteMediaFiles(
+  { config, db, logger }: ServerContext,
+  ids: string[]
+): Promise<void> {
+  const deletedIds: string[] = [];
+  for (const id of ids) {
+    try {
+      await rm(resolve(config.MEDIA_DIRECTORY, id), { force: true });
+      deletedIds.push(id);
+    } catch (error) {
+      logger.error({ err: error }, `Deleting media file ${id} failed`);
+    }
+  }
+  if (deletedIds.length > 0) {
+    await db.delete(mediaFiles).where(sql`${mediaFiles.id} = any(${sql.param(deletedIds)})`);
+  }
 }
