@@ -35,13 +35,14 @@ it('shows a dictated item on the phone after a tap on "Yes, add it"', async () =
   expect(await phone.getByRole('checkbox').innerText()).toBe('Buy stamps\nAdded by Rosa');
 });
 
-it('keeps the focus for the next item after Enter on the phone', async () => {
+it('keeps the focus for the next item after Add on the phone', async () => {
   const circle = await createTestCircle(session.server);
   const phone = await session.openPhone({ account: circle.owner });
   await phone.getByRole('tab', { name: 'To-do' }).click();
   await phone.getByLabel('New item').click();
   for (const text of ['Bread', 'Eggs']) {
-    await phone.keyboard.type(`${text}\n`);
+    await phone.keyboard.type(text);
+    await phone.getByRole('button', { name: 'Add', exact: true }).click();
     await phone.getByRole('checkbox', { name: `${text} Added by you` }).waitFor();
   }
   expect(await listTestTodos(circle)).toMatchObject([{ text: 'Bread' }, { text: 'Eggs' }]);

@@ -8,11 +8,21 @@ export class FakeLocalNotifications implements LocalNotifications {
   private readonly pressBuffer = createPressBuffer();
   displayed: LocalNotification[] = [];
   permissionRequestCount = 0;
+  isPermissionDenied = false;
+  openSettingsCount = 0;
   emitPress = this.pressBuffer.emitPress;
   subscribeToPresses = this.pressBuffer.subscribeToPresses;
 
   async requestPermission() {
     this.permissionRequestCount++;
+  }
+
+  async isBlocked() {
+    return this.isPermissionDenied;
+  }
+
+  async openSettings() {
+    this.openSettingsCount++;
   }
 
   async showNotification(notification: LocalNotification) {
