@@ -1,5 +1,7 @@
 import preset from 'jest-expo/android/jest-preset.js';
 
+import { WORKER_COUNT } from './test/workerCount.js';
+
 /** Packages whose React Native entry point is an ES module. */
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
@@ -22,5 +24,6 @@ export default {
   setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  maxWorkers: WORKER_COUNT,
   testTimeout: 90_000,
 };
