@@ -1,7 +1,7 @@
 import type { Clock, ErrorLogger } from '@kinbell/domain';
 
 /** The rejection of an operation whose signal was aborted. */
-export class AbortError extends Error {}
+class AbortError extends Error {}
 
 export function assertNotAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new AbortError('signal was aborted');

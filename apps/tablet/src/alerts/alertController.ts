@@ -7,6 +7,7 @@ import {
   activityRequested,
   selectCurrentActivity,
 } from '../activity/activitySlice';
+import { selectForegroundActivity } from '../activity/foregroundActivity';
 import { selectIsForeground, selectLocale } from '../device/deviceSlice';
 import { recorderMessages } from '../locales/recorderMessages';
 import { selectOccurrence, selectRingingOccurrences } from '../reminders/scheduleSlice';
@@ -35,7 +36,7 @@ function getRingingPeriodId({ id, rangAt }: Occurrence): string {
 }
 
 function selectSpeechStep(state: TabletState): SpeechStep {
-  const activity = selectIsForeground(state) ? selectCurrentActivity(state) : null;
+  const activity = selectForegroundActivity(state);
   const periodIds = selectRingingOccurrences(state).map(getRingingPeriodId);
   // The ringtone would mask the call's only announcement.
   const isRingtonePlaying = selectCurrentCall(state)?.phase === 'incoming';

@@ -13,7 +13,7 @@ import { selectOccurrence } from '../reminders/scheduleSlice';
 import type { PairedCore } from '../runtime/core';
 import { type Receipt, receiptChanged, selectReceipt } from './alertSlice';
 
-export const UNDO_TIMEOUT_MS = 10_000;
+const UNDO_TIMEOUT_MS = 10_000;
 const SNOOZE_RECEIPT_DURATION_MS = 5000;
 
 /** The changes that are stored first and then acknowledged. One receipt is open at a time. */

@@ -2,10 +2,9 @@ import { observeStore } from '@kinbell/client';
 import { type CallRequestInput, classifyAnswer, joinSentences } from '@kinbell/domain';
 
 import { startAbortableTask, waitForCallback, waitForDelay } from '../activity/abortableTask';
-import { selectCircle } from '../circle/circleSlice';
+import { selectMember } from '../circle/circleSlice';
 import { selectLocale } from '../device/deviceSlice';
 import { assistantMessages } from '../locales/assistantMessages';
-import type { TabletState } from '../state/store';
 import {
   type Dialog,
   holdCaption,
@@ -27,13 +26,6 @@ interface OfferOptions {
   timeoutMs?: number;
   /** Keeps waiting after speech that is neither yes nor no, instead of returning its transcript. */
   ignoresOtherSpeech?: boolean;
-}
-
-export function selectMemberName(
-  state: TabletState,
-  accountId?: string | null
-): string | undefined {
-  return selectCircle(state)?.members.find(member => member.accountId === accountId)?.displayName;
 }
 
 async function askByVoice(
@@ -90,7 +82,7 @@ async function getDeliveryText(dialog: Dialog, request: CallRequestInput): Promi
   const state = dialog.core.store.getState();
   const t = assistantMessages.getTranslator(selectLocale(state));
   if (status !== 'sent') return t(status);
-  const name = selectMemberName(state, request.contactId);
+  const name = selectMember(state, request.contactId)?.displayName;
   return name ? t('sentToContact', { name }) : t('sentToFamily');
 }
 

@@ -2,7 +2,7 @@ import { observeStore } from '@kinbell/client';
 
 import { startAbortableTask } from '../activity/abortableTask';
 import { activityReleased, selectCurrentActivity } from '../activity/activitySlice';
-import { selectIsForeground } from '../device/deviceSlice';
+import { selectForegroundActivity } from '../activity/foregroundActivity';
 import type { PairedCore } from '../runtime/core';
 import type { TabletState } from '../state/store';
 import { dialogStarted } from './dialogSlice';
@@ -50,7 +50,7 @@ export function startDialogRunner(
   }
 
   function selectIsCurrent(state: TabletState): boolean {
-    return selectIsForeground(state) && selectCurrentActivity(state) === activity;
+    return selectForegroundActivity(state) === activity;
   }
 
   function handleCurrentChange(isCurrent: boolean): void {

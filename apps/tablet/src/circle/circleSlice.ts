@@ -11,9 +11,11 @@ export const circleSlice = createSlice({
   },
   selectors: {
     selectCircle: state => state.details,
+    selectMember: (state, accountId?: string | null) =>
+      state.details?.members.find(member => member.accountId === accountId),
     selectSeniorName: state => state.details?.seniorName ?? '',
   },
 });
 
 export const { circleReceived } = circleSlice.actions;
-export const { selectCircle, selectSeniorName } = circleSlice.selectors;
+export const { selectCircle, selectMember, selectSeniorName } = circleSlice.selectors;

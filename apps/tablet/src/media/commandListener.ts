@@ -2,8 +2,8 @@ import { observeStore } from '@kinbell/client';
 import { classifyMediaCommand, MEDIA_COMMANDS, type MediaCommand } from '@kinbell/domain';
 
 import { startAbortableTask, waitForDelay } from '../activity/abortableTask';
-import { selectCurrentActivity } from '../activity/activitySlice';
-import { selectIsForeground, selectLocale } from '../device/deviceSlice';
+import { selectForegroundActivity } from '../activity/foregroundActivity';
+import { selectLocale } from '../device/deviceSlice';
 import { mediaMessages } from '../locales/mediaMessages';
 import type { PairedCore } from '../runtime/core';
 import type { TabletState } from '../state/store';
@@ -11,7 +11,7 @@ import type { TabletState } from '../state/store';
 const RECOGNITION_RETRY_DELAY_MS = 5000;
 
 function selectIsCurrent(state: TabletState): boolean {
-  return selectIsForeground(state) && selectCurrentActivity(state) === 'media';
+  return selectForegroundActivity(state) === 'media';
 }
 
 /** Listens for spoken commands while `media` is the current activity. */

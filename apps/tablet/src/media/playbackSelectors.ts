@@ -1,5 +1,5 @@
 import { selectCurrentActivity } from '../activity/activitySlice';
-import { selectIsForeground } from '../device/deviceSlice';
+import { selectForegroundActivity } from '../activity/foregroundActivity';
 import type { TabletState } from '../state/store';
 import { selectPlayer, selectVolumePercent } from './mediaSlice';
 
@@ -12,8 +12,8 @@ export function selectIsLoaded(state: TabletState): boolean {
 }
 
 export function selectIsInterrupted(state: TabletState): boolean {
-  const activity = selectCurrentActivity(state);
-  return !selectIsForeground(state) || (activity !== 'media' && activity !== 'conversation');
+  const activity = selectForegroundActivity(state);
+  return activity !== 'media' && activity !== 'conversation';
 }
 
 export function selectShouldPlay(state: TabletState): boolean {

@@ -16,8 +16,6 @@ const selectRequiredPaths = createSelector([selectCircle, selectPhotos], (circle
 export function startPhotoSync(core: PairedCore): void {
   const { api, circleId, connection, credentials, store } = core;
   const { imageFiles, serverUrl } = core.adapters;
-  let isStopped = false;
-  core.onStop(() => (isStopped = true));
 
   async function publishStoredFiles(): Promise<void> {
     const entries = (await imageFiles.listFileIds()).map(id => [id, imageFiles.getFileUri(id)]);
@@ -41,7 +39,7 @@ export function startPhotoSync(core: PairedCore): void {
     for (const path of missingPaths) {
       await downloadImage(path);
       // Unpairing stops the runtime, and may have erased the files before this one arrived.
-      if (isStopped) return imageFiles.deleteOtherFiles([]);
+      if (core.isStopped()) return imageFiles.deleteOtherFiles([]);
       await publishStoredFiles();
     }
   });

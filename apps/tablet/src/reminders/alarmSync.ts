@@ -58,8 +58,6 @@ export function startAlarmSync(core: PairedCore): AlarmSync {
   const { alarms, audioOutput } = core.adapters;
   let scheduledTimes = new Map<string, number>();
   let isRecreationRequested = false;
-  let isStopped = false;
-  onStop(() => (isStopped = true));
 
   async function updateNotifications(): Promise<void> {
     const state = store.getState();
@@ -82,7 +80,7 @@ export function startAlarmSync(core: PairedCore): AlarmSync {
     }
     for (const alarm of planned) {
       // The scheduler's own timer rings an occurrence that became due during this loop.
-      if (isStopped || alarm.triggerMs <= clock.now()) continue;
+      if (core.isStopped() || alarm.triggerMs <= clock.now()) continue;
       try {
         if (previousTimes.get(alarm.id) !== alarm.triggerMs) await alarms.scheduleAlarm(alarm);
         scheduledTimes.set(alarm.id, alarm.triggerMs);

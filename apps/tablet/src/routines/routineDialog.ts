@@ -1,6 +1,6 @@
 import { classifyAnswer, classifyIntent, type Routine, type RoutineOutcome } from '@kinbell/domain';
 
-import { makeOffer, type OfferResult, selectMemberName, settleOffer } from '../assistant/callOffer';
+import { makeOffer, type OfferResult, settleOffer } from '../assistant/callOffer';
 import { runConversation, runOpenConversation } from '../assistant/conversation';
 import {
   type Dialog,
@@ -9,7 +9,7 @@ import {
   waitForRequest,
 } from '../assistant/dialog';
 import { dialogChanged } from '../assistant/dialogSlice';
-import { selectSeniorName } from '../circle/circleSlice';
+import { selectMember, selectSeniorName } from '../circle/circleSlice';
 import { selectLocale } from '../device/deviceSlice';
 import { routineMessages } from '../locales/routineMessages';
 import { composeBriefing } from './briefing';
@@ -34,7 +34,7 @@ async function getOpening(dialog: Dialog, routine: Routine): Promise<string> {
     case 'checkin':
       return t('checkin', { name });
     case 'callReminder': {
-      const contactName = selectMemberName(state, routine.contactId);
+      const contactName = selectMember(state, routine.contactId)?.displayName;
       return contactName
         ? t('contactCallReminder', { name, contactName })
         : t('familyCallReminder', { name });

@@ -11,12 +11,9 @@ import {
 } from '@kinbell/domain';
 
 import { startAbortableTask, waitForDelay } from '../activity/abortableTask';
-import {
-  activityReleased,
-  activityRequested,
-  selectCurrentActivity,
-} from '../activity/activitySlice';
-import { selectIsForeground, selectLocale } from '../device/deviceSlice';
+import { activityReleased, activityRequested } from '../activity/activitySlice';
+import { selectForegroundActivity } from '../activity/foregroundActivity';
+import { selectLocale } from '../device/deviceSlice';
 import { todoMessages } from '../locales/todoMessages';
 import type { PairedCore } from '../runtime/core';
 import type { TabletState } from '../state/store';
@@ -41,7 +38,7 @@ export interface DictationActions {
 }
 
 function selectIsDictationActive(state: TabletState): boolean {
-  return selectIsForeground(state) && selectCurrentActivity(state) === 'dictation';
+  return selectForegroundActivity(state) === 'dictation';
 }
 
 /** Accepts both "milk." and "add milk to my list". */

@@ -12,7 +12,7 @@ const SPEECH_STOP_TIMEOUT_MS = 2000;
 const SPEECH_TIMEOUT_PER_CHARACTER_MS = 400;
 const SOUND_TIMEOUTS_MS: Record<SoundName, number> = { chime: 3000, alarm: 10_000 };
 /** Covers the audio that is still in the output buffer when the engine reports the end. */
-export const ECHO_DELAY_MS = 300;
+const ECHO_DELAY_MS = 300;
 
 export interface SpeakOptions {
   signal: AbortSignal;

@@ -11,6 +11,7 @@ export interface ScopeResources {
  * refuses writes, so a late response cannot restore data after sign-out or unpairing.
  */
 export interface RuntimeScope extends ScopeResources {
+  isStopped(): boolean;
   onStop(cleanup: () => void): void;
 }
 
@@ -59,6 +60,7 @@ export function createRuntimeScope({ clock, storage, logError }: ScopeResources)
       logError(message, error) {
         if (!isStopped) logError(message, error);
       },
+      isStopped: () => isStopped,
       onStop: addCleanup,
     },
     stopScope() {

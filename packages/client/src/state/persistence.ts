@@ -19,9 +19,7 @@ export interface Persistence {
   rehydrateStore(store: Store): Promise<Persistor>;
 }
 
-export function createPersistence({ storage, logError, onStop }: RuntimeScope): Persistence {
-  let isStopped = false;
-  onStop(() => (isStopped = true));
+export function createPersistence({ storage, logError, isStopped }: RuntimeScope): Persistence {
   let rejectRehydration: (error: unknown) => void;
 
   // redux-persist overwrites stored state with defaults after a timeout or a rejected read, so
@@ -30,7 +28,7 @@ export function createPersistence({ storage, logError, onStop }: RuntimeScope): 
     getItem: (key: string) =>
       new Promise(resolve => void storage.getItem(key).then(resolve, rejectRehydration)),
     async setItem(key: string, value: string): Promise<void> {
-      if (!isStopped) await storage.multiSet([[key, value]]);
+      if (!isStopped()) await storage.multiSet([[key, value]]);
     },
     removeItem: (key: string) => storage.multiRemove([key]),
   };

@@ -41,8 +41,6 @@ export async function openOutbox<Mutation>(
   const entries = await readRecords<OutboxEntry<Mutation>>(scope.storage, keyPrefix);
   const writeMutex = new Mutex();
   let nextSequenceNumber = (entries.at(-1)?.sequenceNumber ?? 0) + 1;
-  let isStopped = false;
-  scope.onStop(() => (isStopped = true));
 
   function getStorageKey({ sequenceNumber }: OutboxEntry<Mutation>): string {
     return keyPrefix + String(sequenceNumber).padStart(12, '0');
@@ -71,7 +69,7 @@ export async function openOutbox<Mutation>(
   const flush = createRetryingTask(scope, async () => {
     // Entries that failed stay at the front, so the number of errors is the next entry's index.
     const errors: unknown[] = [];
-    while (errors.length < entries.length && !isStopped) {
+    while (errors.length < entries.length && !scope.isStopped()) {
       try {
         await sendEntry(entries[errors.length]!);
       } catch (error) {

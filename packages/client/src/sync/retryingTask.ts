@@ -13,10 +13,8 @@ export type RunTask = () => Promise<void>;
 export function createRetryingTask(scope: RuntimeScope, operation: () => Promise<void>): RunTask {
   let activeRun: Promise<void> | undefined;
   let isRunRequested = false;
-  let isStopped = false;
   let backoffMs = INITIAL_BACKOFF_MS;
   let cancelRetry: CancelTimer | undefined;
-  scope.onStop(() => (isStopped = true));
 
   async function attemptOperation(): Promise<void> {
     cancelRetry?.();
@@ -32,7 +30,7 @@ export function createRetryingTask(scope: RuntimeScope, operation: () => Promise
   }
 
   async function drainRequests(): Promise<void> {
-    while (isRunRequested && !isStopped) {
+    while (isRunRequested && !scope.isStopped()) {
       isRunRequested = false;
       await attemptOperation();
     }

@@ -8,9 +8,9 @@ import {
 } from '../api/fields';
 import { type Locale, localeSchema } from '../i18n/locale';
 
-export const MAX_NAME_LENGTH = 60;
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
+const MAX_NAME_LENGTH = 60;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
 export const ALPHANUMERIC_CODE_LENGTH = 8;
 const MAX_REFRESH_TOKEN_LENGTH = 128;
 

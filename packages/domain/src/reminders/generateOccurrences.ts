@@ -30,7 +30,7 @@ export interface RecurrenceInstance<Rule> {
   dueAt: string;
 }
 
-export function getOccurrenceId(timeId: string, localDate: string): string {
+function getOccurrenceId(timeId: string, localDate: string): string {
   return createUuidV5(`${timeId}/${localDate}`, ID_NAMESPACE);
 }
 

@@ -10,7 +10,7 @@ import {
   type Occurrence,
 } from './occurrence';
 
-export const SNOOZE_DURATION_MS = 10 * MINUTE_MS;
+const SNOOZE_DURATION_MS = 10 * MINUTE_MS;
 const EARLY_CONFIRMATION_MS = 30 * MINUTE_MS;
 const LATE_CONFIRMATION_MS = 4 * HOUR_MS;
 

@@ -1,25 +1,22 @@
 import {
   DocumentDirectoryPath,
   downloadFile,
-  exists,
   mkdir,
   moveFile,
-  readdir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 
 import type { ImageFiles } from '../imageFiles';
+import { listFileNames } from './listFileNames';
 
 const IMAGE_DIRECTORY = `${DocumentDirectoryPath}/images`;
 const PARTIAL_FILE_SUFFIX = '.partial';
 
-async function listFileNames(): Promise<string[]> {
-  return (await exists(IMAGE_DIRECTORY)) ? readdir(IMAGE_DIRECTORY) : [];
-}
-
 export const imageFiles: ImageFiles = {
   async listFileIds() {
-    return (await listFileNames()).filter(fileName => !fileName.endsWith(PARTIAL_FILE_SUFFIX));
+    return (await listFileNames(IMAGE_DIRECTORY)).filter(
+      fileName => !fileName.endsWith(PARTIAL_FILE_SUFFIX)
+    );
   },
   getFileUri: id => `file://${IMAGE_DIRECTORY}/${id}`,
   async downloadFile(id, url, headers) {
@@ -32,7 +29,7 @@ export const imageFiles: ImageFiles = {
     return statusCode;
   },
   async deleteOtherFiles(retainedIds) {
-    for (const fileName of await listFileNames()) {
+    for (const fileName of await listFileNames(IMAGE_DIRECTORY)) {
       if (!retainedIds.includes(fileName)) await unlink(`${IMAGE_DIRECTORY}/${fileName}`);
     }
   },

@@ -4,11 +4,11 @@ import {
   exists,
   mkdir,
   moveFile,
-  readdir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 
 import type { VideoFiles } from '../videoCapture';
+import { listFileNames } from './listFileNames';
 
 const FILE_SCHEME = 'file://';
 /** The output directory of expo-camera, which Android may purge. */
@@ -20,7 +20,7 @@ function getFilePath(uri: string): string {
 }
 
 async function listFilePaths(directory: string): Promise<string[]> {
-  const fileNames = (await exists(directory)) ? await readdir(directory) : [];
+  const fileNames = await listFileNames(directory);
   return fileNames.map(fileName => `${directory}/${fileName}`);
 }
 
