@@ -1,3 +1,4 @@
+import { ApiError } from '@kinbell/client';
 import { MINUTE_MS } from '@kinbell/domain';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
@@ -159,6 +160,20 @@ describe('dosing offer', () => {
   it('notifies nobody when it is unanswered', async () => {
     await runClock(app.clock, MINUTE_MS);
     expect(requestCall).not.toHaveBeenCalled();
+  });
+
+  it('does not block an emergency request when its own request gets a 500', async () => {
+    requestCall.mockImplementation(async (_circleId, { isEmergency }) => {
+      if (!isEmergency) throw new ApiError('internal', 'status 500');
+    });
+    await tablet.speakTranscript('yes');
+    await runClock(app.clock, MINUTE_MS);
+    await tablet.askAssistant(EMERGENCY_TRANSCRIPT);
+    await tablet.speakTranscript('yes');
+    expect(requestCall).toHaveBeenCalledWith(
+      circle.id,
+      expect.objectContaining({ isEmergency: true })
+    );
   });
 
   it('is replaced by an emergency', async () => {

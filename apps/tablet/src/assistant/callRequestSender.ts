@@ -27,6 +27,7 @@ export async function openCallRequestSender(core: PairedCore): Promise<CallReque
 
   const outbox = await openOutbox(core, {
     name: 'callRequests',
+    isUnordered: true,
     sendMutation: postRequest,
     onRejected: handleFailure,
   });
