@@ -8,6 +8,7 @@ import {
   createTestAccount,
   createTestCircle,
   createTestReminder,
+  deleteTestReminder,
   listTestOccurrences,
   updateTestReminder,
 } from '../fixtures/circles';
@@ -111,6 +112,63 @@ describe('with the tablet running', () => {
       { kind: 'missed' },
       { kind: 'correction', body: expect.stringContaining('confirmed at 8:02 AM') },
     ]);
+  });
+});
+
+describe('Undo of a confirmation', () => {
+  let tablet;
+
+  beforeEach(async () => {
+    tablet = await startTestTablet(app, { circle });
+    await advanceTablet(tablet, '08:00');
+    await tablet.speakTranscript('done');
+    await tablet.waitForSync();
+  });
+
+  async function undoAndPassDeadline() {
+    await tablet.getServices().alerts.undoReceipt();
+    await advanceTablet(tablet, '08:01');
+    await advanceTablet(tablet, '08:30');
+  }
+
+  async function syncAndRunJobs() {
+    tablet.setOnline(true);
+    await tablet.waitForSync();
+    await runJobsAt(app, '08:31');
+  }
+
+  it.each([
+    ['paused', () => updateTestReminder(circle, reminder, { active: false })],
+    ['deleted', () => deleteTestReminder(circle, reminder)],
+  ])('sends nothing when the reminder was %s meanwhile', async (_change, cancelReminder) => {
+    await cancelReminder();
+    await tablet.waitForSync();
+    await undoAndPassDeadline();
+    await syncAndRunJobs();
+    expect(listPushes(app)).toEqual([]);
+  });
+
+  it('sends nothing when the tablet learns of the pause after the deadline', async () => {
+    tablet.setOnline(false);
+    await updateTestReminder(circle, reminder, { active: false });
+    await undoAndPassDeadline();
+    await syncAndRunJobs();
+    expect(listPushes(app)).toEqual([]);
+  });
+
+  it('notifies of the miss when only the note was edited meanwhile', async () => {
+    await updateTestReminder(circle, reminder, { note: '5 mg' });
+    await undoAndPassDeadline();
+    await syncAndRunJobs();
+    expect(listPushKinds(app)).toEqual(['missed']);
+  });
+
+  it('notifies of the miss when the reminder was paused after the deadline', async () => {
+    tablet.setOnline(false);
+    await undoAndPassDeadline();
+    await updateTestReminder(circle, reminder, { active: false });
+    await syncAndRunJobs();
+    expect(listPushKinds(app)).toEqual(['missed']);
   });
 });
 

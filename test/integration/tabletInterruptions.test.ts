@@ -105,7 +105,7 @@ describe('an edit during a receipt', () => {
   it('reports the Undo of a paused reminder', async () => {
     const tablet = await undoAfterEdit({ active: false });
     await tablet.waitForSync();
-    expect(await listTestOccurrences(tablet.circle)).not.toMatchObject([{ state: 'done' }]);
+    expect(await listTestOccurrences(tablet.circle)).toEqual([]);
   });
 });
 

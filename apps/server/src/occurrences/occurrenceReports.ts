@@ -1,12 +1,26 @@
 import {
+  findScheduledTime,
   generateOccurrences,
   getMissedDeadline,
   idSchema,
   isResolved,
   type Occurrence,
+  type Reminder,
   SECOND_MS,
+  UNRESOLVED_STATES,
 } from '@kinbell/domain';
-import { and, eq, getTableColumns, like, lt, ne, notExists, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  like,
+  lt,
+  notExists,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { lockCircle } from '../circles/circleQueries';
 import type { ServerContext } from '../context';
@@ -22,13 +36,13 @@ import { toMissedOccurrence } from './missedOccurrences';
 import { occurrences } from './occurrenceTables';
 
 /** Lets the tablet report each simultaneous miss, so that they share one notification. */
-export const REPORTED_MISS_DELAY_MS = 5 * SECOND_MS;
+const REPORTED_MISS_DELAY_MS = 5 * SECOND_MS;
 /** Exceeds the 10 s during which the tablet offers Undo. */
 export const CORRECTION_DELAY_MS = 15 * SECOND_MS;
 
 interface ReportResult {
   latest: Occurrence;
-  isStored: boolean;
+  isChanged: boolean;
 }
 
 /** Stores a tablet's `report` unless the stored revision is as high, and returns the winner. */
@@ -40,10 +54,10 @@ export async function storeOccurrenceReport(
   const occurrence = applyMissedDeadline(report, nowMs);
   if (occurrence.videoPath) await requireVideo(db, occurrence.circleId, occurrence.videoPath);
 
-  const { latest, isStored } = (await updateWithoutNotification(db, occurrence))
-    ? { latest: occurrence, isStored: true }
+  const { latest, isChanged } = (await updateWithoutNotification(db, occurrence))
+    ? { latest: occurrence, isChanged: true }
     : await db.transaction(transaction => storeWithNotification(transaction, occurrence, nowMs));
-  if (isStored) emitOccurrenceUpdate(io, latest);
+  if (isChanged) emitOccurrenceUpdate(io, latest);
   return latest;
 }
 
@@ -96,14 +110,14 @@ const getUpdateStatement = defineStatement(db => {
         matchOccurrence(report),
         eq(occurrences.reminderId, report.reminderId),
         lt(occurrences.revision, report.revision),
-        ne(occurrences.state, 'missed'),
+        or(inArray(occurrences.state, UNRESOLVED_STATES), eq(occurrences.state, report.state)),
         notExists(notifiedMembers)
       )
     )
     .prepare('update_occurrence');
 });
 
-/** The usual case, in one statement: a newer report of a stored occurrence that was never missed. */
+/** The usual case, in one statement: a newer report that involves neither a miss nor an Undo. */
 async function updateWithoutNotification(db: Database, occurrence: Occurrence): Promise<boolean> {
   if (occurrence.state === 'missed') return false;
   const { rowCount } = await getUpdateStatement(db).execute(occurrence);
@@ -124,11 +138,16 @@ async function storeWithNotification(
       `reminderId: must be ${stored.reminderId}, received ${occurrence.reminderId}`
     );
   }
-  if (stored && stored.revision >= occurrence.revision) return { latest: stored, isStored: false };
+  if (stored && stored.revision >= occurrence.revision) return { latest: stored, isChanged: false };
 
   // A cancelled occurrence keeps its outcome as history, but is neither restored nor announced.
-  const isCancelled = !stored && !(await isScheduled(transaction, occurrence));
-  if (isCancelled && !isResolved(occurrence)) return { latest: occurrence, isStored: false };
+  const isCancelled = stored
+    ? await isUndoneAfterCancellation(transaction, stored, occurrence)
+    : !(await isScheduled(transaction, occurrence));
+  if (isCancelled && !isResolved(occurrence)) {
+    if (stored) await transaction.delete(occurrences).where(hasSameId);
+    return { latest: occurrence, isChanged: stored !== undefined };
+  }
 
   if (stored) await transaction.update(occurrences).set(occurrence).where(hasSameId);
   else await transaction.insert(occurrences).values(occurrence);
@@ -142,14 +161,34 @@ async function storeWithNotification(
       nowMs,
     });
   }
-  return { latest: occurrence, isStored: true };
+  return { latest: occurrence, isChanged: true };
+}
+
+async function requireReminder(
+  db: Database,
+  { circleId, reminderId }: Occurrence
+): Promise<Reminder> {
+  const reminder = await findReminder(db, circleId, reminderId);
+  if (!reminder) throw new HttpError('notFound', `reminder ${reminderId} does not exist`);
+  return reminder;
+}
+
+/** An edit skips a done occurrence, so one made before the missed deadline applies on Undo. */
+async function isUndoneAfterCancellation(
+  db: Database,
+  stored: Occurrence,
+  report: Occurrence
+): Promise<boolean> {
+  if (stored.state !== 'done' || report.state === 'done') return false;
+  const reminder = await requireReminder(db, stored);
+  const isCancelled = findScheduledTime(stored, reminder) === undefined;
+  return isCancelled && Date.parse(reminder.updatedAt) < getMissedDeadline(stored);
 }
 
 /** True if the reminder, as it is now, generates `occurrence`. */
 async function isScheduled(db: Database, occurrence: Occurrence): Promise<boolean> {
-  const { circleId, reminderId, timezone, dueAt } = occurrence;
-  const reminder = await findReminder(db, circleId, reminderId);
-  if (!reminder) throw new HttpError('notFound', `reminder ${reminderId} does not exist`);
+  const { timezone, dueAt } = occurrence;
+  const reminder = await requireReminder(db, occurrence);
   if (reminder.deletedAt) return false;
   const window = { timezone, fromMs: Date.parse(dueAt), toMs: Date.parse(dueAt) + 1 };
   return generateOccurrences([reminder], window).some(({ id }) => id === occurrence.id);

@@ -40,7 +40,7 @@ export function reconcileOccurrences(input: ReconcileInput): Occurrence[] {
 }
 
 /** Returns undefined when `reminder` is paused or no longer has the occurrence's day or time. */
-function findScheduledTime(occurrence: Occurrence, reminder: Reminder): string | undefined {
+export function findScheduledTime(occurrence: Occurrence, reminder: Reminder): string | undefined {
   const isScheduled = reminder.active && reminder.days.includes(getWeekday(occurrence.localDate));
   return isScheduled ? reminder.times[reminder.timeIds.indexOf(occurrence.timeId)] : undefined;
 }
