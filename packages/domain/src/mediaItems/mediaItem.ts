@@ -14,9 +14,7 @@ export const mediaItemFieldsSchema = z.object({
   kind: z.enum(MEDIA_ITEM_KINDS),
   title: createTextSchema(1, MAX_MEDIA_TITLE_LENGTH),
   /** The HTTPS URL of a web page or a media file. Only the device requests it. */
-  sourceRef: z
-    .string()
-    .max(MAX_MEDIA_URL_LENGTH)
+  sourceRef: createTextSchema(1, MAX_MEDIA_URL_LENGTH)
     .transform(extractHttpsUrl)
     .pipe(
       z
