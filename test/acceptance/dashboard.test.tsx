@@ -9,8 +9,9 @@ import {
   reportOccurrence,
   updateTestReminder,
 } from '../fixtures/circles';
-import { buildConfirmation, sendTestHeartbeat } from '../fixtures/dashboard';
-import { buildMp4 } from '../fixtures/videos';
+import { sendTestHeartbeat } from '../fixtures/devices';
+import { buildConfirmation } from '../fixtures/reminders';
+import { uploadTestVideo } from '../fixtures/uploads';
 import { fillField, pressControl, renderPhone, setUpTestServer } from '../support/renderApps';
 import { startTestPhone } from '../support/testClients';
 
@@ -21,7 +22,7 @@ beforeEach(async () => {
   circle = await createTestCircle(server);
   reminder = await createTestReminder(circle, { note: '5 mg' });
   [occurrence] = await listTestOccurrences(circle);
-  await sendTestHeartbeat(circle, { nowMs: server.clock.now(), reminders: [reminder] });
+  await sendTestHeartbeat(server, circle, [reminder]);
 });
 
 async function openDashboard(account = circle.owner) {
@@ -47,8 +48,7 @@ describe('dashboard', () => {
   });
 
   it('gives the video player a valid token after the access token has expired', async () => {
-    const upload = circle.device.agent.post('/media').field('circleId', circle.id);
-    const videoPath = (await upload.attach('file', buildMp4(), 'video.mp4')).body.path;
+    const videoPath = await uploadTestVideo(circle);
     await reportOccurrence(
       circle,
       occurrence,
@@ -138,7 +138,7 @@ describe('reminder editor', () => {
     await pressControl(screen, 'Delete');
     await screen.findByText('Deleted');
 
-    await sendTestHeartbeat(circle, { nowMs: server.clock.now(), reminders: [] });
+    await sendTestHeartbeat(server, circle, []);
     expect(await screen.findByText('No reminders yet')).toBeTruthy();
   });
 });

@@ -4,7 +4,6 @@ import { createTestCircle, createTestReminder, listTestOccurrences } from '../fi
 import { setUpPreviewSession } from './setUpPreviewSession';
 
 const MIN_FRAME_COUNT = 10;
-const POLL_OPTIONS = { timeout: 20_000 };
 
 const session = setUpPreviewSession();
 
@@ -40,9 +39,7 @@ function getDecodedFrameCount(page) {
 it('acceptance check 7: Call rings the tablet, and Answer connects two-way video', async () => {
   const { phone, tablet } = await connectCall(await createTestCircle(session.server));
   for (const page of [phone, tablet]) {
-    await expect
-      .poll(() => getDecodedFrameCount(page), POLL_OPTIONS)
-      .toBeGreaterThan(MIN_FRAME_COUNT);
+    await expect.poll(() => getDecodedFrameCount(page)).toBeGreaterThan(MIN_FRAME_COUNT);
   }
 });
 
@@ -56,7 +53,7 @@ it('confirms a reminder from its banner without ending the call', async () => {
   await banner.getByRole('button', { name: 'Done' }).click();
 
   await expect
-    .poll(() => listTestOccurrences(circle), POLL_OPTIONS)
+    .poll(() => listTestOccurrences(circle))
     .toMatchObject([{ state: 'done', confirmedBy: 'tap' }]);
   expect(await tablet.getByTestId('remoteVideo').isVisible()).toBe(true);
 });

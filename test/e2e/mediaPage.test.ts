@@ -109,7 +109,7 @@ it('decodes the frames of a video file that is served as a download', async () =
   await playPage(createFilePageHtml(`${ORIGIN}/video`));
   const countFrames = () =>
     page.$eval('video', video => video.getVideoPlaybackQuality().totalVideoFrames);
-  await expect.poll(countFrames, { timeout: 10_000 }).toBeGreaterThan(1);
+  await expect.poll(countFrames).toBeGreaterThan(1);
 });
 
 it('plays an audio file to its end', async () => {
@@ -120,7 +120,7 @@ it('plays an audio file to its end', async () => {
 
 it('reports a failure for a URL that is not a media file', async () => {
   await openPage(createFilePageHtml(`${ORIGIN}/article`));
-  await expect.poll(() => page.evaluate('lastStatus'), { timeout: 10_000 }).toBe('failed');
+  await expect.poll(() => page.evaluate('lastStatus')).toBe('failed');
 });
 
 it('keeps markup in a URL as text', async () => {

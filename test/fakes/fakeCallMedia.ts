@@ -9,7 +9,7 @@ import type {
 } from '@kinbell/domain';
 
 /** Its SDP is the URL of its stream. It connects once it has both descriptions and a candidate. */
-export class FakePeerConnection implements PeerConnection {
+class FakePeerConnection implements PeerConnection {
   readonly iceServers: IceServer[];
   readonly listener: PeerListener;
   readonly remoteCandidates: IceCandidate[] = [];

@@ -23,7 +23,7 @@ export class FakeStatusMonitor implements StatusMonitor {
   }
 }
 
-export class FakeKeychain implements Keychain {
+class FakeKeychain implements Keychain {
   secret: string | null = null;
   isReadFailing = false;
 
@@ -41,7 +41,7 @@ export class FakeKeychain implements Keychain {
   }
 }
 
-export class FakeSystemSettings implements SystemSettings {
+class FakeSystemSettings implements SystemSettings {
   languageTag = 'en-US';
   timezone = 'America/New_York';
 

@@ -97,7 +97,7 @@ describe('playlist', () => {
   it('closes the player when family deletes its item', async () => {
     const { owner, path } = tablet.circle;
     await owner.agent.delete(`${path}/media-items/${getPlayer().item.id}`);
-    await expect.poll(getActivity, { timeout: 10_000 }).toBeNull();
+    await expect.poll(getActivity).toBeNull();
   });
 
   it('closes a player that stays paused', async () => {

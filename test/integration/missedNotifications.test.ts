@@ -12,13 +12,13 @@ import {
   listTestOccurrences,
   updateTestReminder,
 } from '../fixtures/circles';
+import { sendTestHeartbeat } from '../fixtures/devices';
 import {
   deleteAllCircles,
   listPushes,
   listPushKinds,
   markEmailVerified,
   runJobsAt,
-  sendTestHeartbeat,
 } from '../fixtures/notifications';
 import { parseTime } from '../fixtures/reminders';
 import { setUpTestApp } from '../support/setUpTestApp';

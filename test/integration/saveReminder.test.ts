@@ -4,7 +4,12 @@ import { afterEach, beforeEach, expect, it } from 'vitest';
 
 import { toReminderValues } from '../../apps/family/src/reminders/reminderValues';
 import { saveReminder } from '../../apps/family/src/reminders/saveReminder';
-import { createTestCircle, createTestReminder, updateTestReminder } from '../fixtures/circles';
+import {
+  createTestCircle,
+  createTestReminder,
+  deleteTestReminder,
+  updateTestReminder,
+} from '../fixtures/circles';
 import { buildReminderInput } from '../fixtures/reminders';
 import { setUpTestApp } from '../support/setUpTestApp';
 import { closeTestClients, startTestPhone } from '../support/testClients';
@@ -60,6 +65,6 @@ it('reports no conflict when an update is retried after a lost response', async 
 
 it('reports a deletion by another member', async () => {
   const reminder = await createTestReminder(circle);
-  await circle.owner.agent.delete(`${circle.path}/reminders/${reminder.id}`);
+  await deleteTestReminder(circle, reminder);
   expect(await saveNote(reminder, '5 mg')).toEqual({ status: 'deleted' });
 });

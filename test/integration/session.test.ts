@@ -65,9 +65,7 @@ describe('sign-out', () => {
     const account = await createTestAccount(app);
     const phone = await startTestPhone(app, { account });
     await signOut(phone.getServices());
-    await expect
-      .poll(async () => (await account.agent.get('/circles')).status, { timeout: 20_000 })
-      .toBe(401);
+    await expect.poll(async () => (await account.agent.get('/circles')).status).toBe(401);
   });
 
   it('deletes the tokens, cache and outbox, even offline', async () => {

@@ -11,7 +11,8 @@ import {
 import { offerAnswered } from '../../apps/tablet/src/assistant/dialogSlice';
 import { MAX_SAFETY_DURATION_MS } from '../../apps/tablet/src/assistant/safetyController';
 import { createTestCircle, createTestReminder } from '../fixtures/circles';
-import { listNotificationKinds, startAssistantTablet } from '../support/assistantTablet';
+import { listPushKinds } from '../fixtures/notifications';
+import { startAssistantTablet } from '../support/assistantTablet';
 import { setUpTestApp } from '../support/setUpTestApp';
 import { closeTestClients, runClock } from '../support/testClients';
 
@@ -32,7 +33,7 @@ beforeEach(async () => {
 afterEach(closeTestClients);
 
 const getFirstOccurrence = () => tablet.getState().schedule.occurrences[0];
-const pollNotifications = () => expect.poll(() => listNotificationKinds(app, circle.owner));
+const pollNotifications = () => expect.poll(() => listPushKinds(app, circle.owner));
 
 async function ringReminder() {
   await createTestReminder(circle, { title: 'Pill', times: ['07:01'] });

@@ -3,7 +3,8 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { selectOccurrences } from '../../apps/tablet/src/reminders/scheduleSlice';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
-import { createTestDevice, listTestOccurrences } from '../fixtures/circles';
+import { listTestOccurrences } from '../fixtures/circles';
+import { replaceTestDevice } from '../fixtures/devices';
 import { parseTime, TEST_DATE } from '../fixtures/reminders';
 import { setUpReminderTablet } from '../support/setUpReminderTablet';
 import { runClock, startTestTablet } from '../support/testClients';
@@ -151,9 +152,7 @@ describe('a wrong clock', () => {
       await replaced.waitForSync();
       replaced.host.stop();
 
-      const circle = { ...replaced.circle, device: await createTestDevice(app) };
-      const { pairingCode } = circle.device;
-      await circle.owner.agent.put(`${circle.path}/device`).send({ pairingCode }).expect(200);
+      const circle = { ...replaced.circle, device: await replaceTestDevice(app, replaced.circle) };
       const clock = createFakeClock(parseTime('12:00', wrongDate));
       const tablet = await startTestTablet(app, { circle, clock });
       clock.setTime(parseTime('08:00'));

@@ -5,10 +5,11 @@ import { activityReleased, activityRequested } from '../../apps/tablet/src/activ
 import { getDailyFact } from '../../apps/tablet/src/routines/facts/dailyFacts';
 import { MAX_ROUTINE_DELAY_MS } from '../../apps/tablet/src/routines/routineController';
 import { createTestCircle, createTestReminder } from '../fixtures/circles';
+import { listPushKinds } from '../fixtures/notifications';
 import { TEST_DATE } from '../fixtures/reminders';
 import { getRoutineRuns, putTestRoutine } from '../fixtures/routines';
 import { createTestTodo } from '../fixtures/todos';
-import { listNotificationKinds, startAssistantTablet } from '../support/assistantTablet';
+import { startAssistantTablet } from '../support/assistantTablet';
 import { setUpTestApp } from '../support/setUpTestApp';
 import { closeTestClients, runClock } from '../support/testClients';
 
@@ -187,6 +188,6 @@ describe('kinds', () => {
     await runMinutes(1);
     await tablet.speakTranscript('yes');
     await tablet.waitForSpokenText("I've sent Ana a message");
-    await expect.poll(() => listNotificationKinds(app, circle.owner)).toEqual(['callRequest']);
+    await expect.poll(() => listPushKinds(app, circle.owner)).toEqual(['callRequest']);
   });
 });

@@ -4,12 +4,8 @@ import { afterEach, describe, expect, it } from 'vitest';
 import { activityRequested } from '../../apps/tablet/src/activity/activitySlice';
 import { flushConfirmations, unpairTablet } from '../../apps/tablet/src/pairing/unpairing';
 import { startVoiceSample } from '../../apps/tablet/src/settings/voiceSample';
-import {
-  createTestCircle,
-  createTestDevice,
-  createTestReminder,
-  listTestOccurrences,
-} from '../fixtures/circles';
+import { createTestCircle, createTestReminder, listTestOccurrences } from '../fixtures/circles';
+import { replaceTestDevice } from '../fixtures/devices';
 import { setUpTestApp } from '../support/setUpTestApp';
 import { closeTestClients, runClock, startTestTablet } from '../support/testClients';
 import { waitUntil } from '../support/waitUntil';
@@ -39,12 +35,6 @@ async function getPairingState(tablet, circle) {
 async function confirmReminder(tablet) {
   await runClock(app.clock, MINUTE_MS);
   await tablet.speakTranscript('done');
-}
-
-async function replaceDevice({ owner, path }) {
-  const device = await createTestDevice(app);
-  await owner.agent.put(`${path}/device`).send({ pairingCode: device.pairingCode }).expect(200);
-  return device;
 }
 
 describe('unpairing', () => {
@@ -90,7 +80,7 @@ describe('unpairing', () => {
 describe('replacement', () => {
   it('erases an old tablet that is online', async () => {
     const { circle, tablet } = await startPairedTablet();
-    await replaceDevice(circle);
+    await replaceTestDevice(app, circle);
     await waitUntil(() => !tablet.getServices());
     expect(await getPairingState(tablet, circle)).toEqual(ERASED);
   });
@@ -98,7 +88,7 @@ describe('replacement', () => {
   it('erases an offline old tablet when it reconnects', async () => {
     const { circle, tablet } = await startPairedTablet();
     tablet.setOnline(false);
-    await replaceDevice(circle);
+    await replaceTestDevice(app, circle);
     tablet.setOnline(true);
     await waitUntil(() => !tablet.getServices());
     expect(await getPairingState(tablet, circle)).toEqual(ERASED);
@@ -108,7 +98,7 @@ describe('replacement', () => {
     const { circle, tablet } = await startPairedTablet();
     await confirmReminder(tablet);
     await tablet.waitForSync();
-    const device = await replaceDevice(circle);
+    const device = await replaceTestDevice(app, circle);
     const newTablet = await startTestTablet(app, { circle: { ...circle, device } });
     await runClock(app.clock, 2 * MINUTE_MS);
     expect(newTablet.getState().schedule.occurrences[0].state).toBe('done');

@@ -120,9 +120,7 @@ describe('with the tablet and the phone on different processes', () => {
   it('a replaced tablet erases its token', async () => {
     const { pairingCode } = await createTestDevice(tabletServer);
     await circle.owner.agent.put(`${circle.path}/device`).send({ pairingCode }).expect(200);
-    await expect
-      .poll(() => tablet.keychain.secret, { timeout: 20_000 })
-      .not.toBe(circle.device.deviceToken);
+    await expect.poll(() => tablet.keychain.secret).not.toBe(circle.device.deviceToken);
   });
 });
 

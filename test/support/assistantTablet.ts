@@ -1,11 +1,12 @@
 import { selectCurrentActivity } from '../../apps/tablet/src/activity/activitySlice';
+import { normalizeSpaces } from '../fixtures/text';
 import { runClock, startTestTablet } from './testClients';
 import { waitUntil } from './waitUntil';
 
 /** Starts the tablet of `circle`, with helpers for spoken dialogs. */
 export async function startAssistantTablet(app, circle) {
   const tablet = await startTestTablet(app, { circle });
-  const getSpokenText = () => tablet.synthesizer.listTexts().join(' ').replace(/\s/g, ' ');
+  const getSpokenText = () => normalizeSpaces(tablet.synthesizer.listTexts().join(' '));
   const isRequestPending = () => tablet.getState().dialog.isThinking;
 
   return Object.assign(tablet, {
@@ -24,11 +25,4 @@ export async function startAssistantTablet(app, circle) {
       await tablet.speakTranscript(transcript);
     },
   });
-}
-
-/** Lists the kinds of the notifications that `account` has received. */
-export function listNotificationKinds(app, account) {
-  return app.pushSender.messages
-    .filter(message => message.deviceOrAccountId === account.id)
-    .map(message => message.data.kind);
 }

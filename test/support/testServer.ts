@@ -29,5 +29,3 @@ export async function startTestServer() {
     },
   };
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -42,7 +42,7 @@ export async function waitForConvergence(circle, clients) {
   await Promise.all(clients.map(client => client.waitForEmptyOutbox()));
   const items = await listTestTodos(circle);
   for (const client of clients) {
-    await expect.poll(client.listTodos, { interval: 5, timeout: 10_000 }).toEqual(items);
+    await expect.poll(client.listTodos).toEqual(items);
   }
   return items;
 }

@@ -1,12 +1,9 @@
 import { toInstant } from '@kinbell/domain';
 import { describe, expect, it } from 'vitest';
 
-import {
-  buildConfirmation,
-  buildTabletTime,
-  normalizeSpaces,
-} from '../../../../test/fixtures/dashboard';
-import { buildOccurrence, parseTime } from '../../../../test/fixtures/reminders';
+import { buildTabletTime } from '../../../../test/fixtures/dashboard';
+import { buildConfirmation, buildOccurrence, parseTime } from '../../../../test/fixtures/reminders';
+import { normalizeSpaces } from '../../../../test/fixtures/text';
 import { describeMiss, describeOccurrence } from './occurrenceStatus';
 
 describe('describeOccurrence for an occurrence due at 08:00', () => {

@@ -1,8 +1,9 @@
 import { HOUR_MS, SETUP_CHECKS, toInstant } from '@kinbell/domain';
 import { expect, it } from 'vitest';
 
-import { buildTabletTime, normalizeSpaces } from '../../../../test/fixtures/dashboard';
+import { buildTabletTime } from '../../../../test/fixtures/dashboard';
 import { buildReminder, parseTime } from '../../../../test/fixtures/reminders';
+import { normalizeSpaces } from '../../../../test/fixtures/text';
 import { listAdvice } from './tabletAdvice';
 
 const OFFLINE_DEVICE = { lastSeenAt: toInstant(parseTime('07:40')) };

@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@kinbell/domain';
 import { expect, it } from 'vitest';
 
-import { buildTabletTime, normalizeSpaces } from '../../../../test/fixtures/dashboard';
+import { buildTabletTime } from '../../../../test/fixtures/dashboard';
 import { parseTime } from '../../../../test/fixtures/reminders';
+import { normalizeSpaces } from '../../../../test/fixtures/text';
 import { formatDayAndTime, getZoneDifferenceMs } from './tabletTime';
 
 it.each([

@@ -6,6 +6,7 @@ import {
   createTestDevice,
   createTestReminder,
 } from '../../../../test/fixtures/circles';
+import { normalizeSpaces } from '../../../../test/fixtures/text';
 import { createTestTodo, listTestTodos } from '../../../../test/fixtures/todos';
 import { setUpTestApp } from '../../../../test/support/setUpTestApp';
 import { conversationTurns } from './assistantTables';
@@ -32,7 +33,7 @@ function postTurn(input, { agent } = circle.device) {
 }
 
 async function getReply(text, language = 'en') {
-  return (await postTurn({ text, language }).expect(200)).body.reply.replace(/\s/g, ' ');
+  return normalizeSpaces((await postTurn({ text, language }).expect(200)).body.reply);
 }
 
 function listLastModelInput() {

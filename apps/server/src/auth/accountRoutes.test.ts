@@ -4,6 +4,7 @@ import {
   addTestMember,
   createTestAccount,
   createTestCircle,
+  deleteTestAccount,
 } from '../../../../test/fixtures/circles';
 import { connectTestSocket } from '../../../../test/fixtures/sockets';
 import { setUpTestApp } from '../../../../test/support/setUpTestApp';
@@ -29,20 +30,16 @@ describe('PATCH /accounts/me', () => {
 });
 
 describe('DELETE /accounts/me', () => {
-  function deleteAccount({ agent, password }) {
-    return agent.delete('/accounts/me').send({ password });
-  }
-
   it('keeps the account when the password is wrong', async () => {
     const { agent } = await createTestAccount(app);
-    await deleteAccount({ agent, password: 'wrong' }).expect(401);
+    await deleteTestAccount({ agent, password: 'wrong' }).expect(401);
     expect((await agent.get('/accounts/me')).status).toBe(200);
   });
 
   it('removes the login and disconnects its sockets', async () => {
     const { agent, email, password, token } = await createTestAccount(app);
     const { socket } = await connectTestSocket(app, token);
-    await deleteAccount({ agent, password }).expect(204);
+    await deleteTestAccount({ agent, password }).expect(204);
     await waitUntil(() => socket.disconnected);
     expect((await agent.post('/auth/login').send({ email, password })).status).toBe(401);
   });
@@ -50,7 +47,7 @@ describe('DELETE /accounts/me', () => {
   it('passes an owned circle to another member, who then sees confirmations', async () => {
     const circle = await createTestCircle(app);
     const member = await addTestMember(app, circle);
-    await deleteAccount(circle.owner).expect(204);
+    await deleteTestAccount(circle.owner).expect(204);
     expect((await circle.device.agent.get(circle.path)).body.members).toMatchObject([
       { accountId: member.id, role: 'owner', seesConfirmations: true },
     ]);
@@ -58,7 +55,7 @@ describe('DELETE /accounts/me', () => {
 
   it('revokes the tablet of an owned circle that has no other member', async () => {
     const { owner, device } = await createTestCircle(app);
-    await deleteAccount(owner).expect(204);
+    await deleteTestAccount(owner).expect(204);
     expect((await device.agent.get('/devices/me')).body.error.code).toBe('deviceRevoked');
   });
 

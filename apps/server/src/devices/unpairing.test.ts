@@ -6,6 +6,7 @@ import {
   createTestReminder,
   listTestOccurrences,
 } from '../../../../test/fixtures/circles';
+import { requestDeviceReplacement } from '../../../../test/fixtures/devices';
 import { setUpTestApp } from '../../../../test/support/setUpTestApp';
 import { deliverNotifications } from '../notifications/delivery';
 
@@ -15,10 +16,6 @@ async function createCircleWithReminder() {
   const circle = await createTestCircle(app);
   await createTestReminder(circle);
   return circle;
-}
-
-function replaceDevice(circle, { pairingCode }) {
-  return circle.owner.agent.put(`${circle.path}/device`).send({ pairingCode });
 }
 
 describe('DELETE /devices/me', () => {
@@ -47,7 +44,7 @@ describe('PUT /circles/:circleId/device', () => {
   it('moves access from the old tablet to the new one', async () => {
     const circle = await createTestCircle(app);
     const device = await createTestDevice(app);
-    await replaceDevice(circle, device).expect(200);
+    await requestDeviceReplacement(circle, device).expect(200);
     expect((await device.agent.get(circle.path)).status).toBe(200);
     expect((await circle.device.agent.get(circle.path)).body.error.code).toBe('deviceRevoked');
   });
@@ -55,26 +52,26 @@ describe('PUT /circles/:circleId/device', () => {
   it('keeps the pending occurrences', async () => {
     const circle = await createCircleWithReminder();
     const [expected] = await listTestOccurrences(circle);
-    await replaceDevice(circle, await createTestDevice(app)).expect(200);
+    await requestDeviceReplacement(circle, await createTestDevice(app)).expect(200);
     expect(await listTestOccurrences(circle)).toEqual([expected]);
   });
 
   it("moves the schedule to the new tablet's time zone", async () => {
     const circle = await createCircleWithReminder();
-    await replaceDevice(circle, await createTestDevice(app, 'America/Los_Angeles'));
+    await requestDeviceReplacement(circle, await createTestDevice(app, 'America/Los_Angeles'));
     expect((await listTestOccurrences(circle))[0].dueAt).toMatch(/T16:00/);
   });
 
   it('restores the schedule of a circle whose tablet was unpaired', async () => {
     const circle = await createCircleWithReminder();
     await circle.device.agent.delete('/devices/me').expect(204);
-    await replaceDevice(circle, await createTestDevice(app));
+    await requestDeviceReplacement(circle, await createTestDevice(app));
     expect(await listTestOccurrences(circle)).toMatchObject([{ state: 'pending' }]);
   });
 
   it('keeps the old tablet when the code is invalid', async () => {
     const circle = await createTestCircle(app);
-    await replaceDevice(circle, circle.device).expect(400);
+    await requestDeviceReplacement(circle, circle.device).expect(400);
     expect((await circle.device.agent.get(circle.path)).status).toBe(200);
   });
 });

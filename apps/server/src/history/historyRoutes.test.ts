@@ -7,8 +7,7 @@ import {
   listTestOccurrences,
   reportOccurrence,
 } from '../../../../test/fixtures/circles';
-import { buildConfirmation } from '../../../../test/fixtures/dashboard';
-import { parseTime } from '../../../../test/fixtures/reminders';
+import { buildConfirmation, parseTime } from '../../../../test/fixtures/reminders';
 import { setUpTestApp } from '../../../../test/support/setUpTestApp';
 
 const MISS = { state: 'missed', missedReason: 'noResponse' };

@@ -28,5 +28,5 @@ it('runs later jobs after the database failed to record the end of a job', async
   await client.query('alter schema hidden rename to graphile_worker');
   await client.query("select graphile_worker.add_job('yearly')");
 
-  await expect.poll(() => runJob, { timeout: 20_000 }).toHaveBeenCalledTimes(2);
+  await expect.poll(() => runJob).toHaveBeenCalledTimes(2);
 });

@@ -8,13 +8,13 @@ import {
   createTestAccount,
   createTestCircle,
 } from '../../../../test/fixtures/circles';
+import { sendTestHeartbeat } from '../../../../test/fixtures/devices';
 import {
   clearSentMessages,
   deleteAllCircles,
   listPushes,
   listPushKinds,
   runJobsAt,
-  sendTestHeartbeat,
 } from '../../../../test/fixtures/notifications';
 import { parseTime } from '../../../../test/fixtures/reminders';
 import { setUpTestApp } from '../../../../test/support/setUpTestApp';

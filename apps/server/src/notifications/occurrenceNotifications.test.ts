@@ -9,6 +9,7 @@ import {
   reportOccurrence,
   updateTestReminder,
 } from '../../../../test/fixtures/circles';
+import { sendTestHeartbeat } from '../../../../test/fixtures/devices';
 import {
   clearSentMessages,
   deleteAllCircles,
@@ -16,9 +17,8 @@ import {
   listPushKinds,
   markEmailVerified,
   runJobsAt,
-  sendTestHeartbeat,
 } from '../../../../test/fixtures/notifications';
-import { parseTime } from '../../../../test/fixtures/reminders';
+import { buildConfirmation, parseTime } from '../../../../test/fixtures/reminders';
 import { connectTestSocket } from '../../../../test/fixtures/sockets';
 import { setUpTestApp } from '../../../../test/support/setUpTestApp';
 import { createLogger } from '../logger';
@@ -26,11 +26,7 @@ import { CORRECTION_DELAY_MS } from '../occurrences/occurrenceReports';
 import { refreshSchedule } from '../occurrences/schedule';
 
 const MISS = { state: 'missed', missedReason: 'noResponse' };
-const CONFIRMATION = {
-  state: 'done',
-  confirmedBy: 'tap',
-  confirmedAt: toInstant(parseTime('08:02')),
-};
+const CONFIRMATION = buildConfirmation('08:02', { confirmedBy: 'tap' });
 
 const app = setUpTestApp({ adapters: { logger: createLogger('silent') } });
 let circle, reminder, occurrence;
@@ -43,7 +39,7 @@ beforeEach(async () => {
   await clearSentMessages(app);
 });
 
-function reportAt(localTime, changes) {
+function sendReportAtTime(localTime, changes) {
   app.clock.setTime(parseTime(localTime));
   return reportOccurrence(circle, occurrence, changes).expect(200);
 }
@@ -59,7 +55,7 @@ describe('missed detection', () => {
     [{ state: 'snoozed', snoozeCount: 1 }, 'declined', '“no” or “later”'],
     [{ state: 'ringing', isAwaitingVideo: true }, 'videoNotSent', 'no video was sent'],
   ])('explains the last report %o as %s', async (report, missedReason, text) => {
-    await reportAt('08:01', report);
+    await sendReportAtTime('08:01', report);
     await runJobsAt(app, '08:30');
     expect(await listTestOccurrences(circle)).toMatchObject([{ state: 'missed', missedReason }]);
     expect(listPushes(app)).toMatchObject([{ body: expect.stringContaining(text) }]);
@@ -109,7 +105,7 @@ describe('missed detection', () => {
 
 describe('a report of a miss', () => {
   it('notifies once when it precedes the job', async () => {
-    await reportAt('08:30', MISS);
+    await sendReportAtTime('08:30', MISS);
     await runJobsAt(app, '08:31');
     await runJobsAt(app, '08:32');
     expect(listPushKinds(app)).toEqual(['missed']);
@@ -121,7 +117,7 @@ describe('a report of a miss', () => {
     [{ state: 'snoozed', snoozeCount: 1 }, 'declined'],
   ])('%o after the job only replaces deviceOffline', async (report, missedReason) => {
     await runJobsAt(app, '08:30');
-    await reportAt('08:40', report);
+    await sendReportAtTime('08:40', report);
     expect(await listTestOccurrences(circle)).toMatchObject([{ state: 'missed', missedReason }]);
     await runJobsAt(app, '08:41');
     expect(listPushKinds(app)).toEqual(['missed']);
@@ -129,14 +125,14 @@ describe('a report of a miss', () => {
 
   it('shares a notification with the misses that the job finds', async () => {
     await createTestReminder(circle, { title: 'Eye drops' });
-    await reportAt('08:30', MISS);
+    await sendReportAtTime('08:30', MISS);
     await runJobsAt(app, '08:30');
     expect(listPushes(app)).toMatchObject([{ title: 'Rosa has not confirmed 2 reminders' }]);
   });
 
   it('is stored without a notification when family had cancelled the occurrence', async () => {
     await updateTestReminder(circle, reminder, { active: false });
-    await reportAt('08:30', MISS);
+    await sendReportAtTime('08:30', MISS);
     await runJobsAt(app, '08:31');
     expect(await listTestOccurrences(circle)).toMatchObject([MISS]);
     expect(listPushes(app)).toEqual([]);
@@ -146,7 +142,7 @@ describe('a report of a miss', () => {
 describe('a correction', () => {
   it('waits 15 s', async () => {
     await runJobsAt(app, '08:30');
-    await reportAt('09:00', CONFIRMATION);
+    await sendReportAtTime('09:00', CONFIRMATION);
     app.clock.advance(CORRECTION_DELAY_MS - SECOND_MS);
     await app.runJobs();
     expect(listPushKinds(app)).toEqual(['missed']);
@@ -170,8 +166,8 @@ describe('a correction', () => {
 
   it('is cancelled by an Undo within 15 s', async () => {
     await runJobsAt(app, '08:30');
-    await reportAt('09:00', CONFIRMATION);
-    await reportAt('09:00', { state: 'missed', revision: 2 });
+    await sendReportAtTime('09:00', CONFIRMATION);
+    await sendReportAtTime('09:00', { state: 'missed', revision: 2 });
     await runJobsAt(app, '09:01');
     expect(listPushKinds(app)).toEqual(['missed']);
   });
@@ -181,9 +177,9 @@ describe('a correction', () => {
     async state => {
       await markEmailVerified(app, circle.owner);
       await runJobsAt(app, '08:30');
-      await reportAt('09:00', CONFIRMATION);
+      await sendReportAtTime('09:00', CONFIRMATION);
       await runJobsAt(app, '09:01');
-      await reportAt('09:10', { state, revision: 2 });
+      await sendReportAtTime('09:10', { state, revision: 2 });
       await runJobsAt(app, '09:11');
       expect(listPushKinds(app)).toEqual(['missed', 'correction', 'missed']);
       expect(app.mailer.messages.at(-1).text).toContain('the confirmation was undone');
@@ -193,8 +189,8 @@ describe('a correction', () => {
   it('follows a miss that a tablet in a new time zone reopened', async () => {
     const dueAt = toInstant(parseTime('09:00'));
     await runJobsAt(app, '08:30');
-    await reportAt('09:00', { state: 'ringing', dueAt });
-    await reportAt('09:01', { ...CONFIRMATION, dueAt, revision: 2 });
+    await sendReportAtTime('09:00', { state: 'ringing', dueAt });
+    await sendReportAtTime('09:01', { ...CONFIRMATION, dueAt, revision: 2 });
     await runJobsAt(app, '09:02');
     expect(listPushKinds(app)).toEqual(['missed', 'correction']);
   });
@@ -202,14 +198,14 @@ describe('a correction', () => {
   it('skips a member who was not notified of the miss', async () => {
     await runJobsAt(app, '08:30');
     await addTestMember(app, circle, { seesConfirmations: true });
-    await reportAt('09:00', CONFIRMATION);
+    await sendReportAtTime('09:00', CONFIRMATION);
     await runJobsAt(app, '09:01');
     expect(listPushes(app).slice(1)).toMatchObject([{ accountId: circle.owner.id }]);
   });
 
   it('is unnecessary when the confirmation precedes the delivery of the miss', async () => {
-    await reportAt('08:30', MISS);
-    await reportAt('08:30', { ...CONFIRMATION, revision: 2 });
+    await sendReportAtTime('08:30', MISS);
+    await sendReportAtTime('08:30', { ...CONFIRMATION, revision: 2 });
     await runJobsAt(app, '08:31');
     expect(listPushes(app)).toEqual([]);
   });
@@ -233,7 +229,7 @@ describe('delivery', () => {
 
   it('skips a member who was removed after the miss', async () => {
     const member = await addTestMember(app, circle, { seesConfirmations: true });
-    await reportAt('08:30', MISS);
+    await sendReportAtTime('08:30', MISS);
     await circle.owner.agent.delete(`${circle.path}/members/${member.id}`).expect(204);
     await runJobsAt(app, '08:31');
     expect(listPushes(app)).toMatchObject([{ accountId: circle.owner.id }]);

@@ -1,23 +1,19 @@
-import { toInstant } from '@kinbell/domain';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import {
   createTestCircle,
   createTestReminder,
+  deleteTestReminder,
   listTestOccurrences,
   reportOccurrence,
   updateTestReminder,
 } from '../../../../test/fixtures/circles';
-import { parseTime } from '../../../../test/fixtures/reminders';
+import { buildConfirmation, parseTime } from '../../../../test/fixtures/reminders';
 import { connectTestSocket } from '../../../../test/fixtures/sockets';
-import { buildMp4 } from '../../../../test/fixtures/videos';
+import { uploadTestVideo } from '../../../../test/fixtures/uploads';
 import { setUpTestApp } from '../../../../test/support/setUpTestApp';
 
-const CONFIRMATION = {
-  state: 'done',
-  confirmedBy: 'voice',
-  confirmedAt: toInstant(parseTime('08:02')),
-};
+const CONFIRMATION = buildConfirmation('08:02');
 
 const app = setUpTestApp();
 let circle, reminder, occurrence;
@@ -28,15 +24,6 @@ beforeEach(async () => {
   [occurrence] = await listTestOccurrences(circle);
   app.clock.setTime(parseTime('08:05'));
 });
-
-function deleteReminder() {
-  return circle.owner.agent.delete(`${circle.path}/reminders/${reminder.id}`).expect(204);
-}
-
-async function uploadVideo({ id, device }) {
-  const request = device.agent.post('/media').field('circleId', id);
-  return (await request.attach('file', buildMp4(), 'video.mp4').expect(201)).body.path;
-}
 
 describe('PUT /circles/:circleId/occurrences/:id', () => {
   it('emits occurrence:updated to the owner', async () => {
@@ -64,7 +51,7 @@ describe('PUT /circles/:circleId/occurrences/:id', () => {
   });
 
   it('stores a confirmation for a deleted reminder', async () => {
-    await deleteReminder();
+    await deleteTestReminder(circle, reminder);
     await reportOccurrence(circle, occurrence, CONFIRMATION);
     expect(await listTestOccurrences(circle)).toMatchObject([CONFIRMATION]);
   });
@@ -83,13 +70,13 @@ describe('PUT /circles/:circleId/occurrences/:id', () => {
   });
 
   it("stores the videoPath of the circle's own video", async () => {
-    const videoPath = await uploadVideo(circle);
+    const videoPath = await uploadTestVideo(circle);
     await reportOccurrence(circle, occurrence, { ...CONFIRMATION, videoPath });
     expect(await listTestOccurrences(circle)).toMatchObject([{ videoPath }]);
   });
 
   it("returns 400 for the videoPath of another circle's video", async () => {
-    const videoPath = await uploadVideo(await createTestCircle(app));
+    const videoPath = await uploadTestVideo(await createTestCircle(app));
     const request = reportOccurrence(circle, occurrence, { ...CONFIRMATION, videoPath });
     expect((await request.expect(400)).body.error.message).toMatch(/^videoPath: /);
   });
@@ -113,7 +100,7 @@ describe('GET /circles/:circleId/occurrences', () => {
       expected.push({ note: '5 mg', confirmedAt: due.dueAt });
     }
     await updateTestReminder(circle, reminder, { note: '10 mg' });
-    await deleteReminder();
+    await deleteTestReminder(circle, reminder);
     expect(expected).toHaveLength(3);
     expect(await listTestOccurrences(circle, '2027-01-11', '2027-01-18')).toMatchObject(expected);
   });

@@ -8,6 +8,7 @@ import {
   addTestMember,
   createTestAccount,
   createTestCircle,
+  deleteTestAccount,
 } from '../../../../test/fixtures/circles';
 import {
   createTestPhoto,
@@ -38,10 +39,6 @@ function postPhoto(input, sender = circle.owner) {
 
 async function listPhotos() {
   return (await circle.device.agent.get(`${circle.path}/photos`).expect(200)).body.items;
-}
-
-function deleteAccount({ agent, password }) {
-  return agent.delete('/accounts/me').send({ password }).expect(204);
 }
 
 describe('photos', () => {
@@ -114,7 +111,7 @@ describe('photos', () => {
   it("deletes only a deleted account's photos", async () => {
     const ownerPhoto = await createTestPhoto(circle);
     const memberPhoto = await createTestPhoto(circle, null, member);
-    await deleteAccount(member);
+    await deleteTestAccount(member).expect(204);
     expect(await listPhotos()).toEqual([ownerPhoto]);
     expect(isFileStored(memberPhoto.path)).toBe(false);
   });

@@ -49,7 +49,7 @@ describe('a socket on another server', () => {
   it('receives every payload size around the NOTIFY limit', async () => {
     const { listEvents } = await connectTestSocket(replica, circle.owner.token);
     for (let length = 7780; length < 7840; length++) emitToCircle('x'.repeat(length));
-    await expect.poll(() => listEvents('circle:changed'), { timeout: 20_000 }).toHaveLength(60);
+    await expect.poll(() => listEvents('circle:changed')).toHaveLength(60);
   });
 
   it('is told to refetch after publishing an event failed', async () => {
@@ -80,7 +80,7 @@ describe('after the loss of every database connection', () => {
     await interruptDatabase();
     await waitUntil(() => listEvents('sync:required').length > 0);
     emitToCircle('later');
-    await expect.poll(() => listEvents('circle:changed'), { timeout: 20_000 }).toEqual(['later']);
+    await expect.poll(() => listEvents('circle:changed')).toEqual(['later']);
   });
 
   it('a socket that missed a permission change is disconnected', async () => {
@@ -90,7 +90,7 @@ describe('after the loss of every database connection', () => {
       .set({ seesConfirmations: false })
       .where(eq(memberships.circleId, circle.id));
     await interruptDatabase();
-    await expect.poll(() => socket.connected, { timeout: 20_000 }).toBe(false);
+    await expect.poll(() => socket.connected).toBe(false);
   });
 });
 
