@@ -28,7 +28,10 @@ export function createPersistence({ storage, logError, isStopped }: RuntimeScope
     getItem: (key: string) =>
       new Promise(resolve => void storage.getItem(key).then(resolve, rejectRehydration)),
     async setItem(key: string, value: string): Promise<void> {
-      if (!isStopped()) await storage.multiSet([[key, value]]);
+      if (isStopped()) return;
+      await storage
+        .multiSet([[key, value]])
+        .catch(error => logError(`Writing ${key} failed`, error));
     },
     removeItem: (key: string) => storage.multiRemove([key]),
   };
@@ -41,7 +44,6 @@ export function createPersistence({ storage, logError, isStopped }: RuntimeScope
         storage: guardedStorage,
         whitelist: fieldNames,
         timeout: 0,
-        writeFailHandler: (error: Error) => logError(`Writing slice ${slice.name} failed`, error),
       };
       return persistReducer(config, slice.reducer) as unknown as Reducer<State>;
     },
