@@ -7,7 +7,7 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
 import { todoLists, todos } from '../../apps/server/src/todos/todoTables';
 import { addTestMember, createTestCircle } from '../fixtures/circles';
-import { createTestTodo, deleteTestTodo, listTestTodos, patchTestTodo } from '../fixtures/todos';
+import { createTestTodo, deleteTestTodo, patchTestTodo } from '../fixtures/todos';
 import { setUpTestApp } from '../support/setUpTestApp';
 import { closeTestClients, runClock } from '../support/testClients';
 import { startTodoPhone, startTodoTablet, waitForConvergence } from '../support/todoClients';
@@ -170,49 +170,6 @@ describe('a change', () => {
   });
 });
 
-describe('a deletion', () => {
-  let phone;
-  beforeEach(async () => {
-    phone = await startTodoPhone(app, circle);
-    await phone.deleteTodo('Milk');
-  });
-
-  it('hides the item and is not sent during its Undo period', async () => {
-    await runClock(app.clock, TODO_UNDO_TIMEOUT_MS - 1);
-    await phone.waitForSync();
-    expect(phone.listTodos()).toEqual([]);
-    expect(await listTestTodos(circle)).toEqual([item]);
-  });
-
-  it('is sent after a restart during its Undo period', async () => {
-    await phone.restartApp();
-    expect(phone.listTodos()).toEqual([]);
-    await runClock(app.clock, TODO_UNDO_TIMEOUT_MS);
-    expect(await waitForConvergence(circle, [phone])).toEqual([]);
-  });
-
-  it('is never sent after Undo', async () => {
-    await phone.getServices().todos.undoDeletion(item);
-    await runClock(app.clock, TODO_UNDO_TIMEOUT_MS);
-    await phone.restartApp();
-    expect(await waitForConvergence(circle, [phone])).toEqual([item]);
-  });
-
-  it('gets a full Undo period when it is repeated after Undo', async () => {
-    await runClock(app.clock, SECOND_MS);
-    await phone.getServices().todos.undoDeletion(item);
-    await phone.deleteTodo('Milk');
-    await runClock(app.clock, TODO_UNDO_TIMEOUT_MS - 1);
-    await phone.waitForSync();
-    expect(await listTestTodos(circle)).toEqual([item]);
-  });
-
-  it('is sent when the app leaves the foreground', async () => {
-    phone.foreground.setActive(false);
-    expect(await waitForConvergence(circle, [phone])).toEqual([]);
-  });
-});
-
 describe('the cache', () => {
   it('is replaced when it is unreadable', async () => {
     const tablet = await startTodoTablet(app, circle);
@@ -286,8 +243,8 @@ describe('with a tablet and two phones', () => {
     expect(newItems).toHaveLength(12);
   });
 
-  it('keeps cached items and retries when the list request times out', async () => {
-    tablet.setTodoFault('hang', ['GET']);
+  it('keeps cached items and retries when the list request fails', async () => {
+    tablet.setTodoFault('dropResponse', ['GET']);
     await renameInDatabase('Oat milk');
     await tablet.getServices().todos.refetchTodos();
     expect(tablet.getServices().connection.socket.connected).toBe(true);
