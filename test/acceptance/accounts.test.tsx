@@ -15,7 +15,7 @@ import {
   fillField,
   pressControl,
   renderPhone,
-  renderTablet,
+  renderTabletSettings,
   setUpTestServer,
 } from '../support/renderApps';
 import { startTestPhone, startTestTablet } from '../support/testClients';
@@ -159,27 +159,21 @@ describe('a circle', () => {
 });
 
 describe('tablet Settings', () => {
-  async function openSettings(tablet) {
-    const screen = renderTablet(tablet);
-    fireEvent(await screen.findByLabelText(/Hold for 3 seconds/), 'longPress');
-    return screen;
-  }
-
   it('acceptance check 12: the volume slider still reads 80 after a relaunch', async () => {
     const tablet = await startTestTablet(server, { circle: await createTestCircle(server) });
-    const screen = await openSettings(tablet);
+    const screen = await renderTabletSettings(tablet);
     await pressControl(screen, 'Louder');
     expect(await waitUntil(() => tablet.synthesizer.utterances[0])).toMatchObject({ volume: 0.8 });
     screen.unmount();
     await tablet.restartApp();
 
-    const slider = await (await openSettings(tablet)).findByRole('slider');
+    const slider = await (await renderTabletSettings(tablet)).findByRole('slider');
     expect(slider).toHaveAccessibilityValue({ now: 80 });
   });
 
   it('overrides the device language until Device is chosen again', async () => {
     const tablet = await startTestTablet(server, { circle: await createTestCircle(server) });
-    const screen = await openSettings(tablet);
+    const screen = await renderTabletSettings(tablet);
     await pressControl(screen, '中文', 'radio');
     await pressControl(screen, '跟随系统', 'radio');
 
@@ -189,7 +183,7 @@ describe('tablet Settings', () => {
   it('lists a member as soon as the owner lets them see confirmations', async () => {
     const circle = await createTestCircle(server);
     await addTestMember(server, circle);
-    const tabletScreen = await openSettings(await startTestTablet(server, { circle }));
+    const tabletScreen = await renderTabletSettings(await startTestTablet(server, { circle }));
     const { screen } = await openPhone(circle.owner);
     await openMoreItem(screen, 'Members');
     await pressControl(screen, 'David sees confirmations', 'switch');
@@ -205,7 +199,7 @@ describe('tablet Settings', () => {
     await server.advanceToTime('08:00');
     await tablet.speakTranscript('done');
     await tablet.restartApp();
-    const screen = await openSettings(tablet);
+    const screen = await renderTabletSettings(tablet);
     await pressControl(screen, 'Unpair this tablet');
     await screen.findByText('Unpair this tablet?');
     server.clock.advance(TAP_GUARD_MS);

@@ -1,6 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { settingsChanged } from '../../apps/tablet/src/device/deviceSlice';
 import { createTestCircle } from '../fixtures/circles';
 import { CITY_IDS, putTestCity, putTestRoutine } from '../fixtures/routines';
 import {
@@ -8,6 +7,7 @@ import {
   pressControl,
   renderPhone,
   renderTablet,
+  renderTabletSettings,
   setUpTestServer,
 } from '../support/renderApps';
 import { startTestPhone, startTestTablet } from '../support/testClients';
@@ -30,9 +30,9 @@ it('acceptance check 10: with Spanish set, the briefing is spoken and captioned 
   await putTestCity(circle, CITY_IDS.madrid).expect(200);
   await putTestRoutine(circle, { kind: 'briefing', time: '08:00' }).expect(200);
   const tablet = await startTestTablet(server, { circle });
-  tablet.getServices().store.dispatch(settingsChanged({ locale: 'es' }));
   tablet.synthesizer.durationMs = 30_000;
-  const screen = renderTablet(tablet);
+  const screen = await renderTabletSettings(tablet);
+  await pressControl(screen, 'Español', 'radio');
 
   await act(() => server.advanceToTime('08:00'));
 

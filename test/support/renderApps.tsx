@@ -43,6 +43,12 @@ export function renderTablet(tablet) {
   return render(<TabletApp adapters={tablet.adapters} host={tablet.host} />, { wrapper: Insets });
 }
 
+export async function renderTabletSettings(tablet) {
+  const screen = renderTablet(tablet);
+  fireEvent(await screen.findByLabelText(/Hold for 3 seconds/), 'longPress');
+  return screen;
+}
+
 export function renderPhone(phone) {
   return render(<FamilyApp adapters={phone.adapters} host={phone.host} />, { wrapper: Insets });
 }
