@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@?expo',
+  '@notifee',
   '@react-navigation',
   'standard-navigation',
   '@reduxjs',
@@ -23,7 +24,11 @@ export default {
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+    // Already CommonJS, and by far the largest input that Babel would get.
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
+  ],
   maxWorkers: WORKER_COUNT,
   testTimeout: 90_000,
 };

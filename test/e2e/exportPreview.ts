@@ -6,6 +6,7 @@ import { EXPO_VARIABLES } from '../../dev/settings';
 export default function exportPreview() {
   execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
     cwd: 'dev',
+    stdio: 'pipe',
     env: { ...process.env, ...EXPO_VARIABLES, NODE_ENV: 'production' },
   });
 }
