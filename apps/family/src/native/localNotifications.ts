@@ -10,6 +10,10 @@ export interface LocalNotification {
 export interface LocalNotifications {
   /** Shows the system's permission dialog, unless the user has already decided. */
   requestPermission(): Promise<void>;
+  /** True when the user has denied the permission or turned off the Android channel. */
+  isBlocked(): Promise<boolean>;
+  /** Opens the system settings in which the user allows the app's notifications. */
+  openSettings(): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
   dismissNotifications(): Promise<void>;
   /**

@@ -5,6 +5,7 @@ import { selectAccount } from '../account/accountSlice';
 import { selectCurrentCircle } from '../circles/circleSlice';
 import { notificationMessages } from '../locales/notificationMessages';
 import type { SignedInCore } from '../runtime/core';
+import { permissionChecked } from './notificationSlice';
 
 /** Shows each notification from the server as a local notification. */
 export function startNotifications(core: SignedInCore): void {
@@ -31,21 +32,35 @@ export function startNotifications(core: SignedInCore): void {
       .dismissNotifications()
       .catch(error => core.adapters.logError('Dismissing notifications failed', error));
   });
-  requestPermissionWithFirstCircle(core);
+  monitorPermission(core);
 }
 
-/** Waits for a circle, because only then does the user know what the notifications are about. */
-function requestPermissionWithFirstCircle(core: SignedInCore): void {
-  const { adapters, store, logError, onStop } = core;
-  const unsubscribe = observeStore(
-    store,
-    state => selectCurrentCircle(state) !== undefined,
-    hasCircle => {
-      if (!hasCircle) return;
-      adapters.localNotifications
-        .requestPermission()
-        .catch(error => logError('Requesting the notification permission failed', error));
-    }
+/**
+ * Requests the permission once there is a circle, because only then does the user know what the
+ * notifications are about. Checks it again on each return to the foreground.
+ */
+function monitorPermission({ adapters, store, logError, onStop }: SignedInCore): void {
+  const { foreground, localNotifications } = adapters;
+  const logFailure = (error: unknown): void =>
+    logError('Reading the notification permission failed', error);
+
+  async function checkPermission(): Promise<void> {
+    store.dispatch(permissionChecked({ isBlocked: await localNotifications.isBlocked() }));
+  }
+
+  onStop(
+    observeStore(
+      store,
+      state => selectCurrentCircle(state) !== undefined,
+      hasCircle => {
+        if (hasCircle)
+          localNotifications.requestPermission().then(checkPermission).catch(logFailure);
+      }
+    )
   );
-  onStop(unsubscribe);
+  onStop(
+    foreground.subscribe(isForeground => {
+      if (isForeground) checkPermission().catch(logFailure);
+    })
+  );
 }

@@ -21,6 +21,7 @@ import { Screen } from '../layout/Screen';
 import { ScreenList } from '../layout/ScreenList';
 import { dashboardMessages } from '../locales/dashboardMessages';
 import { useFamilyNavigation } from '../navigation/routes';
+import { NotificationsBlockedBanner } from '../notifications/NotificationsBlockedBanner';
 import { RoutineRuns } from '../routines/RoutineRuns';
 import { useFamilySelector } from '../state/hooks';
 import { useTabletTime } from '../time/useTabletTime';
@@ -44,6 +45,7 @@ export function DashboardScreen(): ReactElement {
       {seesConfirmations && <MissedBanners />}
       <AdviceBanners />
       <MissedCalls />
+      <NotificationsBlockedBanner />
       <VerifyEmailBanner />
       {seesConfirmations ? (
         <DayHeading title={t('today')} occurrences={occurrences} />

@@ -10,6 +10,7 @@ import { configureStore, type StateFromReducersMapObject, type Store } from '@re
 
 import { accountSlice } from '../account/accountSlice';
 import { circleSlice } from '../circles/circleSlice';
+import { notificationSlice } from '../notifications/notificationSlice';
 import { serverCache } from './serverCache';
 
 const reducers = {
@@ -17,6 +18,7 @@ const reducers = {
   call: callSlice.reducer,
   circles: circleSlice.reducer,
   connection: connectionSlice.reducer,
+  notifications: notificationSlice.reducer,
   serverCache: serverCache.reducer,
   todos: todoSlice.reducer,
 };

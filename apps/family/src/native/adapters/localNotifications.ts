@@ -3,11 +3,12 @@ import { toNotifeeText } from '@kinbell/native/adapters/notifeeText';
 import notifee, {
   AndroidImportance,
   AndroidStyle,
+  AuthorizationStatus,
   type Event,
   EventType,
   type Notification,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createPressBuffer } from '../../notifications/pressBuffer';
 import type { LocalNotifications } from '../localNotifications';
@@ -42,6 +43,15 @@ export function createLocalNotifications(logError: ErrorLogger): LocalNotificati
     async requestPermission() {
       await notifee.requestPermission();
     },
+    async isBlocked() {
+      const { authorizationStatus } = await notifee.getNotificationSettings();
+      return (
+        authorizationStatus === AuthorizationStatus.DENIED || notifee.isChannelBlocked(CHANNEL_ID)
+      );
+    },
+    // Notifee's openNotificationSettings does nothing on iOS.
+    openSettings: () =>
+      Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
     async showNotification({ id, circleId, title, body, channelName }) {
       await notifee.createChannel({
         id: CHANNEL_ID,
