@@ -3,7 +3,7 @@ import { Button, commonMessages, useMessages } from '@kinbell/ui';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { type ReactElement, useState } from 'react';
 
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { Dialog } from '../layout/Dialog';
 import { MenuRow } from '../layout/MenuRow';
@@ -52,8 +52,7 @@ function NameDialog({ onClose }: { onClose(): void }): ReactElement {
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('displayName')}
       />
-      <ErrorBanner errorCode={form.errorCode} />
-      <Button label={tCommon('save')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} />
       <Button variant="text" label={tCommon('cancel')} onPress={onClose} />
     </Dialog>
   );

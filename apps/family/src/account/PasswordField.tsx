@@ -1,7 +1,11 @@
-import { useMessages } from '@kinbell/ui';
-import type { ReactElement } from 'react';
+import { IconButton, useMessages } from '@kinbell/ui';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { TextField } from '../forms/TextField';
+import { Field } from '../forms/Field';
+import { TextBox } from '../forms/TextBox';
 import type { FieldProps } from '../forms/useForm';
 import { authMessages } from '../locales/authMessages';
 
@@ -12,16 +16,45 @@ interface PasswordFieldProps extends FieldProps<string> {
   onSubmitEditing?(): void;
 }
 
-export function PasswordField({ label, isNew, ...fieldProps }: PasswordFieldProps): ReactElement {
+export function PasswordField({
+  label,
+  isNew,
+  error,
+  onChange,
+  ...inputProps
+}: PasswordFieldProps): ReactElement {
   const t = useMessages(authMessages);
+  const [isMasked, setIsMasked] = useState(true);
+  const fieldLabel = label ?? t('password');
   return (
-    <TextField
-      label={label ?? t('password')}
-      hint={isNew ? t('passwordRule') : undefined}
-      secureTextEntry
-      autoCapitalize="none"
-      autoComplete={isNew ? 'new-password' : 'current-password'}
-      {...fieldProps}
-    />
+    <Field label={fieldLabel} hint={isNew ? t('passwordRule') : undefined} error={error}>
+      <View style={styles.container}>
+        <TextBox
+          aria-label={fieldLabel}
+          hasError={Boolean(error)}
+          secureTextEntry={isMasked}
+          autoCapitalize="none"
+          autoComplete={isNew ? 'new-password' : 'current-password'}
+          autoCorrect={false}
+          onChangeText={onChange}
+          style={styles.input}
+          {...inputProps}
+        />
+        <View style={styles.toggle}>
+          <IconButton
+            icon={isMasked ? Eye : EyeOff}
+            color="textMuted"
+            accessibilityLabel={t(isMasked ? 'showPassword' : 'hidePassword')}
+            onPress={() => setIsMasked(!isMasked)}
+          />
+        </View>
+      </View>
+    </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'center' },
+  input: { paddingRight: 52 },
+  toggle: { position: 'absolute', right: 0 },
+});

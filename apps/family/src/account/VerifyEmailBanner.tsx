@@ -1,8 +1,8 @@
-import { Banner, Button, useMessages } from '@kinbell/ui';
+import { Banner, useMessages } from '@kinbell/ui';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { BannerButton } from '../layout/BannerButton';
 import { accountMessages } from '../locales/accountMessages';
 import { useFamilyNavigation } from '../navigation/routes';
 import { useAccount } from './useAccount';
@@ -15,17 +15,11 @@ export function VerifyEmailBanner(): ReactElement | null {
   if (emailVerifiedAt) return null;
   return (
     <Banner tone="primary" icon={Mail} message={t('verifyReason')}>
-      <Button
-        variant="outlined"
-        textVariant="caption"
+      <BannerButton
+        tone="primary"
         label={t('verifyTitle')}
         onPress={() => navigation.navigate('VerifyEmail')}
-        style={styles.button}
       />
     </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: 6 },
-});

@@ -19,13 +19,11 @@ export function createSessionCredentials(
   const { auth } = createApi(createHttpClient(serverUrl));
   let tokens = initialTokens;
   let activeRefresh: Promise<boolean> | undefined;
-  let isStopped = false;
-  scope.onStop(() => (isStopped = true));
 
   async function refreshTokens(): Promise<boolean> {
     try {
       const refreshed = await auth.refreshTokens(tokens.refreshToken);
-      if (isStopped) return false;
+      if (scope.isStopped()) return false;
       await keychain.writeSecret(JSON.stringify(refreshed));
       tokens = refreshed;
       return true;

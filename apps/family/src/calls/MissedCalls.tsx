@@ -1,10 +1,11 @@
-import { type Call, formatTime, getLocalDay, toInstant } from '@kinbell/domain';
+import { type Call, formatTime } from '@kinbell/domain';
 import { Banner, useMessages } from '@kinbell/ui';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import type { ReactElement } from 'react';
 
 import { useCircle } from '../circles/CircleContext';
 import { callMessages } from '../locales/callMessages';
+import { getDayRange } from '../time/getDayRange';
 import { useTabletTime } from '../time/useTabletTime';
 import { useListMissedCallsQuery } from './callQueries';
 
@@ -15,8 +16,7 @@ export function MissedCalls(): ReactElement | null {
   const { id: circleId, members, seniorName } = useCircle();
   const { today, timezone, locale } = useTabletTime();
   const t = useMessages(callMessages);
-  const { startMs, endMs } = getLocalDay(today, timezone);
-  const range = { from: toInstant(startMs), to: toInstant(endMs) };
+  const range = getDayRange(today, timezone);
   const { currentData: missedCalls } = useListMissedCallsQuery({ circleId, range });
   if (!missedCalls?.length) return null;
 

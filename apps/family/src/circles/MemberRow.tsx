@@ -1,5 +1,5 @@
 import type { Member } from '@kinbell/domain';
-import { AppText, IconButton, useMessages } from '@kinbell/ui';
+import { AppText, Card, IconButton, useMessages } from '@kinbell/ui';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +23,7 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
   const { runRequest, errorCode } = useRequest();
   const [isRemoving, setIsRemoving] = useState(false);
   const { circleId, accountId, displayName: name } = member;
+  const isOwner = member.role === 'owner';
 
   async function updatePermission(seesConfirmations: boolean): Promise<void> {
     await api.circles.updateMember(circleId, accountId, { seesConfirmations });
@@ -35,17 +36,20 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
   }
 
   return (
-    <View style={styles.member}>
+    <Card style={styles.card}>
       <View style={styles.heading}>
         <Avatar person={member} size={40} />
-        <AppText role="heading" variant="heading" style={styles.name}>
-          {name}
-        </AppText>
-        {member.role === 'owner' ? (
-          <AppText variant="caption" color="textMuted">
-            {t('owner')}
+        <View style={styles.name}>
+          <AppText role="heading" variant="heading">
+            {name}
           </AppText>
-        ) : (
+          {isOwner && (
+            <AppText variant="caption" color="textMuted">
+              {t('owner')}
+            </AppText>
+          )}
+        </View>
+        {!isOwner && (
           <IconButton
             icon={UserMinus}
             color="danger"
@@ -59,6 +63,7 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
         accessibilityLabel={t('memberSeesConfirmations', { name })}
         value={member.seesConfirmations}
         onChange={value => runRequest(() => updatePermission(value))}
+        style={styles.permission}
       />
       <ErrorBanner errorCode={errorCode} />
       {isRemoving && (
@@ -70,12 +75,20 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
           onClose={() => setIsRemoving(false)}
         />
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  member: { gap: 4 },
-  heading: { alignItems: 'center', flexDirection: 'row', gap: 12, minHeight: 48 },
+  card: { overflow: 'hidden', padding: 0 },
+  heading: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 12,
+    paddingLeft: 16,
+    paddingRight: 8,
+    paddingVertical: 12,
+  },
   name: { flex: 1 },
+  permission: { borderRadius: 0, borderTopWidth: 1, borderWidth: 0 },
 });

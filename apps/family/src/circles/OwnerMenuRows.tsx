@@ -1,6 +1,6 @@
 import { formatList } from '@kinbell/domain';
 import { useLocale, useMessages } from '@kinbell/ui';
-import Replace from 'lucide-react-native/icons/replace';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
@@ -29,7 +29,7 @@ export function OwnerMenuRows(): ReactElement | null {
         onPress={() => navigation.navigate('Members')}
       />
       <MenuRow
-        icon={Replace}
+        icon={RefreshCw}
         title={t(deviceId ? 'replaceTablet' : 'connectTablet')}
         onPress={() => navigation.navigate('ReplaceTablet')}
       />

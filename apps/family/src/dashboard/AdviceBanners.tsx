@@ -1,4 +1,4 @@
-import { Banner, Button, type Tone, useMessages } from '@kinbell/ui';
+import { Banner, type Tone, useMessages } from '@kinbell/ui';
 import type { LucideIcon } from 'lucide-react-native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,9 +7,9 @@ import Tablet from 'lucide-react-native/icons/tablet';
 import Unplug from 'lucide-react-native/icons/unplug';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useCircle, useMembership } from '../circles/CircleContext';
+import { BannerButton } from '../layout/BannerButton';
 import { adviceMessages } from '../locales/adviceMessages';
 import { useFamilyNavigation } from '../navigation/routes';
 import { useUnsyncedReminders } from '../reminders/useUnsyncedReminders';
@@ -26,6 +26,22 @@ const BANNER_STYLES: Record<Advice['kind'], { tone: Tone; icon: LucideIcon }> = 
   noRecipients: { tone: 'warning', icon: BellOff },
 };
 
+/** The conditions that the owner resolves in this app. */
+const OWNER_ACTIONS = [
+  {
+    kind: 'unpaired',
+    messageKey: 'unpairedOwnerAdvice',
+    labelKey: 'enterCode',
+    route: 'ReplaceTablet',
+  },
+  {
+    kind: 'noRecipients',
+    messageKey: 'noRecipientsOwnerAdvice',
+    labelKey: 'chooseRecipients',
+    route: 'Members',
+  },
+] as const;
+
 export function AdviceBanners(): ReactElement[] {
   const navigation = useFamilyNavigation();
   const circle = useCircle();
@@ -35,26 +51,25 @@ export function AdviceBanners(): ReactElement[] {
   const t = useMessages(adviceMessages);
   const advice = listAdvice({ circle, unsyncedReminders, isPhoneConnected }, useTabletTime());
 
-  return advice.map(({ kind, title, message }) => (
-    <Banner key={kind} {...BANNER_STYLES[kind]} title={title} message={message}>
-      {isOwner && kind === 'unpaired' && (
-        <Button
-          label={t('enterCode')}
-          onPress={() => navigation.navigate('ReplaceTablet')}
-          style={styles.button}
-        />
-      )}
-      {isOwner && kind === 'noRecipients' && (
-        <Button
-          label={t('chooseRecipients')}
-          onPress={() => navigation.navigate('Members')}
-          style={styles.button}
-        />
-      )}
-    </Banner>
-  ));
+  return advice.map(({ kind, title, message }) => {
+    const { tone, icon } = BANNER_STYLES[kind];
+    const action = isOwner && OWNER_ACTIONS.find(candidate => candidate.kind === kind);
+    return (
+      <Banner
+        key={kind}
+        tone={tone}
+        icon={icon}
+        title={title}
+        message={action ? t(action.messageKey) : message}
+      >
+        {action && (
+          <BannerButton
+            tone={tone}
+            label={t(action.labelKey)}
+            onPress={() => navigation.navigate(action.route)}
+          />
+        )}
+      </Banner>
+    );
+  });
 }
-
-const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: 6 },
-});

@@ -5,11 +5,15 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CallButton } from '../calls/CallButton';
 import { useCircle } from '../circles/CircleContext';
+import { MAX_HEADER_FONT_SCALE } from '../layout/ScreenHeader';
 import { dashboardMessages } from '../locales/dashboardMessages';
 import { useFamilyNavigation } from '../navigation/routes';
 import { formatDayAndTime, formatTabletTime, preventLineBreaks } from '../time/tabletTime';
 import { useTabletTime } from '../time/useTabletTime';
 import { hasRecentHeartbeat } from './tabletAdvice';
+
+/** A longer name does not fit beside the Call button in the display size. */
+const MAX_SHORT_NAME_LENGTH = 9;
 
 export function DashboardHeader(): ReactElement {
   const navigation = useFamilyNavigation();
@@ -29,7 +33,13 @@ export function DashboardHeader(): ReactElement {
             { minHeight: metrics.touchTarget, opacity: pressed ? PRESSED_OPACITY : 1 },
           ]}
         >
-          <AppText role="heading" variant="display" numberOfLines={1} style={styles.name}>
+          <AppText
+            role="heading"
+            variant={seniorName.length > MAX_SHORT_NAME_LENGTH ? 'title' : 'display'}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            numberOfLines={2}
+            style={styles.name}
+          >
             {seniorName}
           </AppText>
           <ChevronDown color={colors.text} size={metrics.iconSize} style={styles.chevron} />
@@ -65,7 +75,7 @@ function TabletStatus(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 2, paddingTop: 4 },
+  header: { gap: 2, paddingVertical: 4 },
   row: { alignItems: 'center', flexDirection: 'row', gap: 12, justifyContent: 'space-between' },
   switcher: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: 6 },
   name: { flexShrink: 1 },

@@ -10,8 +10,8 @@ import {
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { formatWeekday } from '../forms/WeekdaysField';
 import { dashboardMessages } from '../locales/dashboardMessages';
+import { formatWeekday } from '../time/formatWeekday';
 
 /** From this total on, "done/total" is wider than a day's cell and takes two lines. */
 const TWO_LINE_TOTAL = 10;

@@ -1,13 +1,7 @@
-import {
-  getLocalDay,
-  type ItemList,
-  type Occurrence,
-  type RecentActivity,
-  toInstant,
-  type WeekSummary,
-} from '@kinbell/domain';
+import type { ItemList, Occurrence, RecentActivity, WeekSummary } from '@kinbell/domain';
 
 import { createEventTags, serverCache } from '../state/serverCache';
+import { getDayRange } from '../time/getDayRange';
 
 interface DayArguments {
   circleId: string;
@@ -27,8 +21,7 @@ export const { useListDayOccurrencesQuery, useGetWeekSummaryQuery, useGetRecentA
     endpoints: builder => ({
       listDayOccurrences: builder.query<ItemList<Occurrence>, DayArguments>({
         query({ circleId, localDate, timezone }) {
-          const { startMs, endMs } = getLocalDay(localDate, timezone);
-          const range = { from: toInstant(startMs), to: toInstant(endMs) };
+          const range = getDayRange(localDate, timezone);
           return api => api.occurrences.listOccurrences(circleId, range);
         },
         ...CACHE_OPTIONS,

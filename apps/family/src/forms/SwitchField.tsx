@@ -1,20 +1,20 @@
 import { AppText, Card, useTheme } from '@kinbell/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { type StyleProp, StyleSheet, Switch, View, type ViewStyle } from 'react-native';
 
 import type { FieldProps } from './useForm';
 
 interface SwitchFieldProps extends FieldProps<boolean> {
   label: string;
   accessibilityLabel?: string;
-  hint?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The whole row toggles, because the platform switch alone is smaller than a touch target. */
 export function SwitchField({
   label,
   accessibilityLabel = label,
-  hint,
+  style,
   value,
   onChange,
 }: SwitchFieldProps): ReactElement {
@@ -25,21 +25,16 @@ export function SwitchField({
       aria-label={accessibilityLabel}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, style]}
     >
-      <View style={styles.text}>
-        <AppText variant="label">{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" color="textMuted">
-            {hint}
-          </AppText>
-        ) : null}
-      </View>
+      <AppText variant="label" style={styles.label}>
+        {label}
+      </AppText>
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={value}
-          trackColor={{ false: colors.textMuted, true: colors.primary }}
-          thumbColor={colors.background}
+          trackColor={{ false: colors.border, true: colors.primary }}
+          thumbColor={value ? colors.background : colors.textMuted}
         />
       </View>
     </Card>
@@ -48,6 +43,6 @@ export function SwitchField({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: 12 },
-  text: { flex: 1, gap: 2 },
+  label: { flex: 1 },
   indicator: { pointerEvents: 'none' },
 });

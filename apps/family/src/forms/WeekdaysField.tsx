@@ -1,25 +1,14 @@
-import { addDays, capitalizeText, formatLocalDate, type Locale, WEEKDAYS } from '@kinbell/domain';
-import { AppText, Card, useLocale, useTheme } from '@kinbell/ui';
+import { WEEKDAYS } from '@kinbell/domain';
+import { AppText, Card, PRESSED_OPACITY, useLocale, useTheme } from '@kinbell/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { formatWeekday } from '../time/formatWeekday';
 import { Field } from './Field';
 import type { FieldProps } from './useForm';
 
-const REFERENCE_SUNDAY = '2023-01-01';
-
 interface WeekdaysFieldProps extends FieldProps<number[]> {
   label: string;
-}
-
-export function formatWeekday(
-  day: number,
-  locale: Locale,
-  width: 'short' | 'long' = 'short'
-): string {
-  return capitalizeText(
-    formatLocalDate(addDays(REFERENCE_SUNDAY, day), locale, { weekday: width })
-  );
 }
 
 export function WeekdaysField({ label, value, error, onChange }: WeekdaysFieldProps): ReactElement {
@@ -30,42 +19,44 @@ export function WeekdaysField({ label, value, error, onChange }: WeekdaysFieldPr
     onChange(WEEKDAYS.filter(day => value.includes(day) !== (day === toggledDay)));
   }
 
+  function renderDay(day: number): ReactElement {
+    const isChecked = value.includes(day);
+    const checkedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
+    return (
+      <Pressable
+        key={day}
+        role="checkbox"
+        aria-label={formatWeekday(day, locale, 'long')}
+        aria-checked={isChecked}
+        onPress={() => toggleDay(day)}
+        style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
+      >
+        <Card style={[styles.day, isChecked && checkedStyle]}>
+          <AppText
+            variant="caption"
+            color={isChecked ? 'onPrimary' : 'text'}
+            isBold={isChecked}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {formatWeekday(day, locale)}
+          </AppText>
+        </Card>
+      </Pressable>
+    );
+  }
+
   return (
     <Field label={label} error={error}>
-      <View style={styles.row}>
-        {WEEKDAYS.map(day => (
-          <Card
-            key={day}
-            role="checkbox"
-            aria-label={formatWeekday(day, locale, 'long')}
-            aria-checked={value.includes(day)}
-            hitSlop={2}
-            onPress={() => toggleDay(day)}
-            style={[
-              styles.day,
-              value.includes(day) && {
-                backgroundColor: colors.primary,
-                borderColor: colors.primary,
-              },
-            ]}
-          >
-            <AppText
-              variant="caption"
-              color={value.includes(day) ? 'onPrimary' : 'text'}
-              isBold={value.includes(day)}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {formatWeekday(day, locale)}
-            </AppText>
-          </Card>
-        ))}
-      </View>
+      <View style={styles.row}>{WEEKDAYS.map(renderDay)}</View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 4 },
-  day: { alignItems: 'center', flex: 1, justifyContent: 'center', padding: 0 },
+  // Seven 48 dp targets need 8 dp more than the content width of a 360 dp screen.
+  row: { flexDirection: 'row', marginHorizontal: -4 },
+  touchTarget: { flex: 1, paddingHorizontal: 3 },
+  pressed: { opacity: PRESSED_OPACITY },
+  day: { alignItems: 'center', justifyContent: 'center', minHeight: 48, padding: 0 },
 });

@@ -1,5 +1,6 @@
 import type { RequestErrorCode } from '@kinbell/domain';
 import { type FormikErrors, type FormikValues, useFormik } from 'formik';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { useRequest } from './useRequest';
@@ -23,6 +24,7 @@ export interface Form<Values> {
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
+  hasFieldErrors: boolean;
   /** The failure of the last submission. The values are kept. */
   errorCode: RequestErrorCode | undefined;
   getFieldProps<Name extends keyof Values & string>(name: Name): FieldProps<Values[Name]>;
@@ -52,12 +54,17 @@ export function useForm<Values extends FormikValues, Output>({
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: isBusy,
+    hasFieldErrors: formik.submitCount > 0 && !formik.isValid,
     errorCode,
     getFieldProps: name => ({
       value: formik.values[name],
       error: formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined,
       onChange: value => void formik.setFieldValue(name, value),
     }),
-    submitForm: () => void formik.submitForm(),
+    submitForm() {
+      // The keyboard could cover a field's error.
+      Keyboard.dismiss();
+      void formik.submitForm();
+    },
   };
 }

@@ -17,7 +17,9 @@ export function MenuRow({ icon: Icon, title, description, onPress }: MenuRowProp
     <Card onPress={onPress} style={styles.row}>
       <Icon color={colors.primary} size={metrics.iconSize} />
       <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label" numberOfLines={3}>
+          {title}
+        </AppText>
         {description ? (
           <AppText variant="caption" color="textMuted">
             {description}

@@ -6,6 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFamilyNavigation } from '../navigation/routes';
 
+/** A header does not scroll, so the largest system text sizes would leave no room below it. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 interface ScreenHeaderProps {
   title: string;
   action?: ReactNode;
@@ -30,12 +33,13 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement
       <AppText
         role="heading"
         variant={isPushed ? 'title' : 'display'}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         numberOfLines={2}
         style={styles.title}
       >
         {title}
       </AppText>
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
@@ -44,4 +48,5 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: 8, minHeight: 56 },
   backButton: { marginLeft: -12, marginRight: -8 },
   title: { flex: 1 },
+  action: { marginRight: -12 },
 });

@@ -7,6 +7,7 @@ export const adviceMessages = defineMessages({
     unpaired: "Reminders can't ring without a tablet",
     unpairedAdvice:
       "Open Kinbell on a tablet. The circle's owner then enters its code in this app.",
+    unpairedOwnerAdvice: 'Open Kinbell on a tablet to get its code.',
     offline: 'Tablet offline since {{when}}',
     offlineAdvice: "If it's on, reminders still ring. Ask someone to check its charger and Wi-Fi.",
     unsynced_one: "1 change hasn't reached the tablet",
@@ -28,6 +29,7 @@ export const adviceMessages = defineMessages({
     screenLock: 'The screen lock keeps it silent after a restart.',
     noRecipients: 'Nobody is told about missed reminders',
     noRecipientsAdvice: '{{name}} can choose who sees confirmations under More, in Members.',
+    noRecipientsOwnerAdvice: 'Only members who see confirmations are told.',
   },
   es: {
     enterCode: 'Escribir el código',
@@ -35,6 +37,7 @@ export const adviceMessages = defineMessages({
     unpaired: 'Sin tableta, los recordatorios no suenan',
     unpairedAdvice:
       'Abre Kinbell en una tableta. Quien administra el círculo escribe su código en esta aplicación.',
+    unpairedOwnerAdvice: 'Abre Kinbell en una tableta para ver su código.',
     offline: 'Tableta sin conexión desde {{when}}',
     offlineAdvice:
       'Si está encendida, los recordatorios siguen sonando. Pide a alguien que revise el cargador y el wifi.',
@@ -57,12 +60,14 @@ export const adviceMessages = defineMessages({
     screenLock: 'El bloqueo de pantalla la deja en silencio tras un reinicio.',
     noRecipients: 'Nadie recibe avisos de recordatorios sin confirmar',
     noRecipientsAdvice: '{{name}} puede elegir quién ve las confirmaciones en Más, Miembros.',
+    noRecipientsOwnerAdvice: 'Solo se avisa a quien ve las confirmaciones.',
   },
   zh: {
     enterCode: '输入配对码',
     chooseRecipients: '选择通知谁',
     unpaired: '没有平板，提醒不会响',
     unpairedAdvice: '请在平板上打开 Kinbell，再由关爱圈的管理员在本应用中输入配对码。',
+    unpairedOwnerAdvice: '请在平板上打开 Kinbell，查看配对码。',
     offline: '平板从{{when}}起离线',
     offlineAdvice: '只要平板开着，提醒仍会响。请找人检查一下充电器和 Wi-Fi。',
     unsynced_other: '有{{count}}项修改还没传到平板',
@@ -82,5 +87,6 @@ export const adviceMessages = defineMessages({
     screenLock: '设有锁屏，重启后提醒不会响。',
     noRecipients: '错过提醒时没有人会收到通知',
     noRecipientsAdvice: '{{name}}可以在“更多”的“成员”中选择谁能查看确认情况。',
+    noRecipientsOwnerAdvice: '只有能查看确认情况的成员才会收到通知。',
   },
 });

@@ -43,7 +43,7 @@ export const callMessages = defineMessages({
     calling: '正在呼叫…',
     connecting: '正在连接…',
     selfView: '你的画面',
-    missedCalls_other: '{{name}}今天有 {{count}} 个未接来电',
+    missedCalls_other: '{{name}}今天有{{count}}个未接来电',
     fromCaller: '来自{{name}}',
     fromFormerMember: '来自已退出的成员',
     tabletOffline: '平板离线',

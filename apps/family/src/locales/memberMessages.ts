@@ -38,10 +38,10 @@ export const memberMessages = defineMessages({
   es: {
     title: 'Miembros',
     confirmationsHint:
-      'Quien ve las confirmaciones sabe qué recordatorios cumplió {{name}}, puede ver los vídeos y recibe un aviso si falta alguno.',
+      'Quien ve las confirmaciones sabe qué recordatorios cumplió {{name}}, puede ver los videos y recibe un aviso si falta alguno.',
     emptyTitle: 'Por ahora solo estás tú',
     emptyHint: 'Invita a familiares y amigos a llamar a {{name}} y ayudar con los recordatorios.',
-    owner: 'Tú · Administras',
+    owner: 'Tú administras el círculo',
     seesConfirmations: 'Ve las confirmaciones',
     memberSeesConfirmations: '{{name}} ve las confirmaciones',
     removeMember: 'Quitar a {{name}}',
@@ -52,7 +52,7 @@ export const memberMessages = defineMessages({
     invitationCode: 'Código de invitación',
     invitationHint: 'Sirve para una persona durante {{dayCount}} días.',
     invitationText:
-      'Únete al círculo de {{name}}. Abre la aplicación Kinbell Family, elige «Unirse con un código» y escribe esto antes de {{dayCount}} días: {{code}}',
+      'Únete al círculo de {{name}}. Abre la aplicación Kinbell Family, elige «Unirse con un código» y escribe esto en un plazo de {{dayCount}} días: {{code}}',
     share: 'Compartir',
     joinTitle: 'Unirse con un código',
     joinInstruction: 'Pide a quien preparó la tableta que te invite desde su pantalla Miembros.',

@@ -23,7 +23,7 @@ export const occurrenceMessages = defineMessages({
   },
   es: {
     voice: 'Hecho por voz · {{time}}',
-    tap: 'Hecho al tocar · {{time}}',
+    tap: 'Hecho con un toque · {{time}}',
     video: 'Hecho con video · {{time}}',
     missed: 'Sin confirmar',
     ringing: 'Sonando ahora',
@@ -48,7 +48,7 @@ export const occurrenceMessages = defineMessages({
     missed: '已错过',
     ringing: '正在提醒',
     snoozed: '再次提醒 · {{time}}',
-    unreported: '等待平板回报',
+    unreported: '等待平板反馈',
     upcoming: '{{duration}}后',
     awaitingVideo: '已说完成，等待录视频',
     late: '晚了{{duration}}',

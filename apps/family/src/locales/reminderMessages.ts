@@ -74,7 +74,7 @@ export const reminderMessages = defineMessages({
     weekends: 'Fines de semana',
     zoneAhead: 'Hora de {{name}}, {{duration}} más que la tuya',
     zoneBehind: 'Hora de {{name}}, {{duration}} menos que la tuya',
-    ringsNextPrefix: 'Próximo aviso: ',
+    ringsNextPrefix: 'Sonará ',
     startsTomorrow: 'La hora de hoy no cambia. El cambio empieza mañana.',
     active: 'Estado',
     pause: 'Pausar este recordatorio',

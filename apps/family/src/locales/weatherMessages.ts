@@ -18,7 +18,7 @@ export const weatherMessages = defineMessages({
     noProvider: 'Tu servidor de Kinbell no tiene servicio del tiempo, así que el resumen lo omite.',
     searchLabel: '¿Dónde vive {{name}}?',
     searchPlaceholder: 'Ciudad o pueblo',
-    searchHint: 'Para afinar, añade el país: “Córdoba, Argentina”.',
+    searchHint: 'Para afinar, añade el país: «Córdoba, Argentina».',
     noResults: 'No se encontró la ciudad',
     noResultsHint: 'Prueba con su nombre local o en inglés, o con una ciudad cercana más grande.',
     population: '{{population}} hab.',

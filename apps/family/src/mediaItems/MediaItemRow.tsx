@@ -1,12 +1,11 @@
 import type { MediaItem } from '@kinbell/domain';
-import { AppText, Card, commonMessages, IconButton, useMessages, useTheme } from '@kinbell/ui';
+import { AppText, Card, useMessages, useTheme } from '@kinbell/ui';
 import Music from 'lucide-react-native/icons/music';
-import Trash from 'lucide-react-native/icons/trash';
 import Tv from 'lucide-react-native/icons/tv';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RequestDialog } from '../layout/RequestDialog';
+import { DeleteIconButton } from '../layout/DeleteIconButton';
 import { mediaItemMessages } from '../locales/mediaItemMessages';
 import { useServices } from '../state/hooks';
 
@@ -19,8 +18,6 @@ export function MediaItemRow({ item }: MediaItemRowProps): ReactElement {
   const { api, invalidateQueries } = useServices();
   const { colors, metrics } = useTheme();
   const t = useMessages(mediaItemMessages);
-  const tCommon = useMessages(commonMessages);
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const Icon = kind === 'video' ? Tv : Music;
 
   async function deleteItem(): Promise<void> {
@@ -37,21 +34,12 @@ export function MediaItemRow({ item }: MediaItemRowProps): ReactElement {
           {t(kind)} · {new URL(sourceRef).hostname}
         </AppText>
       </View>
-      <IconButton
-        icon={Trash}
-        color="danger"
+      <DeleteIconButton
         accessibilityLabel={t('deleteItem', { title })}
-        onPress={() => setIsDeleteDialogOpen(true)}
+        title={t('deleteTitle')}
+        message={t('deleteMessage', { title })}
+        sendRequest={deleteItem}
       />
-      {isDeleteDialogOpen && (
-        <RequestDialog
-          title={t('deleteTitle')}
-          message={t('deleteMessage', { title })}
-          confirmLabel={tCommon('delete')}
-          sendRequest={deleteItem}
-          onClose={() => setIsDeleteDialogOpen(false)}
-        />
-      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { FONT_FAMILIES, useMessages, useTheme } from '@kinbell/ui';
+import { AppText, useMessages, useTheme } from '@kinbell/ui';
 import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
@@ -10,6 +10,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigationMessages } from '../locales/navigationMessages';
@@ -29,7 +30,20 @@ function createTabOptions(title: string, Icon: LucideIcon): BottomTabNavigationO
   return {
     title,
     tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ color, size }) => <Icon color={color} size={size} />,
+    tabBarIcon: ({ color, focused, size }) => (
+      <Icon color={color} size={size} strokeWidth={focused ? 2.5 : 1.75} />
+    ),
+    // The bar has a fixed height, which would clip a scaled label.
+    tabBarLabel: ({ color, focused }) => (
+      <AppText
+        allowFontScaling={false}
+        isBold={focused}
+        numberOfLines={1}
+        style={[styles.label, { color }]}
+      >
+        {title}
+      </AppText>
+    ),
   };
 }
 
@@ -43,13 +57,9 @@ export function CircleTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
+        // Each tab starts from its label's width, because "Recordatorios" exceeds a fifth of 360 dp.
+        tabBarItemStyle: { flex: undefined, flexBasis: 'auto', flexGrow: 1 },
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: {
-          fontFamily: FONT_FAMILIES.regular,
-          fontSize: 12,
-          fontWeight: 'normal',
-          lineHeight: 16,
-        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -81,3 +91,7 @@ export function CircleTabs(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { fontSize: 12, lineHeight: 16 },
+});

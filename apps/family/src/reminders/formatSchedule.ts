@@ -1,7 +1,7 @@
 import { formatList, formatLocalTime, type Locale } from '@kinbell/domain';
 
-import { formatWeekday } from '../forms/WeekdaysField';
 import { reminderMessages } from '../locales/reminderMessages';
+import { formatWeekday } from '../time/formatWeekday';
 import { preventLineBreaks } from '../time/tabletTime';
 
 export function formatTimes(times: string[], locale: Locale): string {

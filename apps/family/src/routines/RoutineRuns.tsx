@@ -1,4 +1,4 @@
-import { getLocalDay, type RoutineOutcome, toInstant } from '@kinbell/domain';
+import type { RoutineOutcome } from '@kinbell/domain';
 import { AppText, Badge, Banner, Card, type Tone, useMessages } from '@kinbell/ui';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { LucideIcon } from 'lucide-react-native';
@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCircle, useMembership } from '../circles/CircleContext';
 import { routineMessages } from '../locales/routineMessages';
+import { getDayRange } from '../time/getDayRange';
 import { formatTabletTime } from '../time/tabletTime';
 import { useTabletTime } from '../time/useTabletTime';
 import { useListRoutineRunsQuery } from './routineQueries';
@@ -27,8 +28,7 @@ export function RoutineRuns(): ReactElement | null {
   const { seesConfirmations } = useMembership();
   const tabletTime = useTabletTime();
   const t = useMessages(routineMessages);
-  const { startMs, endMs } = getLocalDay(tabletTime.today, tabletTime.timezone);
-  const range = { from: toInstant(startMs), to: toInstant(endMs) };
+  const range = getDayRange(tabletTime.today, tabletTime.timezone);
   const query = useListRoutineRunsQuery(seesConfirmations ? { circleId, range } : skipToken);
   const runs = query.currentData?.items;
 

@@ -1,10 +1,10 @@
 import { MEDIA_ITEM_KINDS, mediaItemFieldsSchema } from '@kinbell/domain';
-import { Button, ChoiceGroup, commonMessages, useMessages } from '@kinbell/ui';
+import { ChoiceGroup, useMessages } from '@kinbell/ui';
 import { type ReactElement, useState } from 'react';
 
 import { useCircle } from '../circles/CircleContext';
-import { ErrorBanner } from '../forms/ErrorBanner';
 import { Field } from '../forms/Field';
+import { SubmitButton } from '../forms/SubmitButton';
 import { TextField } from '../forms/TextField';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useForm } from '../forms/useForm';
@@ -17,7 +17,6 @@ export function AddMediaItemScreen(): ReactElement {
   const { adapters, api, invalidateQueries } = useServices();
   const { id: circleId, seniorName } = useCircle();
   const t = useMessages(mediaItemMessages);
-  const tCommon = useMessages(commonMessages);
   const [itemId] = useState(() => adapters.generateId());
 
   const form = useForm({
@@ -33,15 +32,7 @@ export function AddMediaItemScreen(): ReactElement {
   const { discardDialog, closeScreen } = useDiscardGuard(form.isDirty);
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('addLink')} />}
-      footer={
-        <>
-          <ErrorBanner errorCode={form.errorCode} />
-          <Button label={tCommon('save')} isBusy={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
-    >
+    <Screen header={<ScreenHeader title={t('addLink')} />} footer={<SubmitButton form={form} />}>
       <Field label={t('kind')}>
         <ChoiceGroup
           accessibilityLabel={t('kind')}

@@ -1,10 +1,10 @@
 import { circleCreationSchema } from '@kinbell/domain';
-import { AppText, Button, useMessages } from '@kinbell/ui';
+import { AppText, useMessages } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 
 import { PairingCodeField } from '../circles/PairingCodeField';
 import { useOpenCircle } from '../circles/useOpenCircle';
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { TextField } from '../forms/TextField';
 import { useForm } from '../forms/useForm';
 import { Screen } from '../layout/Screen';
@@ -26,7 +26,7 @@ export function AddTabletScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={t('addTablet')} />}
-      footer={<Button label={t('connect')} isBusy={form.isSubmitting} onPress={form.submitForm} />}
+      footer={<SubmitButton form={form} label={t('connect')} />}
     >
       <AppText color="textMuted">{t('pairingInstruction')}</AppText>
       <PairingCodeField {...form.getFieldProps('pairingCode')} />
@@ -37,7 +37,6 @@ export function AddTabletScreen(): ReactElement {
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('seniorName')}
       />
-      <ErrorBanner errorCode={form.errorCode} />
     </Screen>
   );
 }

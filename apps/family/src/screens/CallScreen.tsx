@@ -5,6 +5,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Letterbox } from '../layout/Letterbox';
 import { callMessages } from '../locales/callMessages';
 import { useServices } from '../state/hooks';
 
@@ -25,7 +26,9 @@ export function CallScreen({ call, seniorName }: CallScreenProps): ReactElement 
       </AppText>
       <Card aria-live="polite" style={styles.remoteView}>
         {phase === 'connected' && remoteStreamUrl ? (
-          <adapters.CallVideo streamUrl={remoteStreamUrl} />
+          <Letterbox>
+            <adapters.CallVideo streamUrl={remoteStreamUrl} />
+          </Letterbox>
         ) : (
           <EmptyState icon={Video} title={t(phase === 'connecting' ? 'connecting' : 'calling')} />
         )}

@@ -3,16 +3,16 @@ import {
   Button,
   Card,
   commonMessages,
-  DARK_COLORS,
   EmptyState,
   LoadingState,
   useMessages,
 } from '@kinbell/ui';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { loadVideoSource } from '../dashboard/loadVideoSource';
+import { Letterbox } from '../layout/Letterbox';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { dashboardMessages } from '../locales/dashboardMessages';
@@ -53,9 +53,9 @@ export function ConfirmationVideoScreen({ route }: ScreenProps<'ConfirmationVide
           </EmptyState>
         )}
         {typeof source === 'object' && (
-          <View style={styles.letterbox}>
+          <Letterbox>
             <VideoPlayer source={source} onError={() => setSource('failed')} />
-          </View>
+          </Letterbox>
         )}
       </Card>
     </Screen>
@@ -64,5 +64,4 @@ export function ConfirmationVideoScreen({ route }: ScreenProps<'ConfirmationVide
 
 const styles = StyleSheet.create({
   player: { flexGrow: 1, minHeight: 240, overflow: 'hidden', padding: 0 },
-  letterbox: { backgroundColor: DARK_COLORS.background, flex: 1 },
 });

@@ -37,14 +37,17 @@ export function DeleteAccountScreen(): ReactElement {
     <Screen
       header={<ScreenHeader title={t('deleteAccount')} />}
       footer={
-        <Button
-          variant="danger"
-          label={t('confirmDeletion')}
-          // The outcome for each circle must be on screen first.
-          isDisabled={!circles}
-          isBusy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <>
+          {!isPasswordWrong && <ErrorBanner errorCode={form.errorCode} />}
+          <Button
+            variant="danger"
+            label={t('confirmDeletion')}
+            // The outcome for each circle must be on screen first.
+            isDisabled={!circles}
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
       }
     >
       <AppText>{t('deletionWarning')}</AppText>
@@ -61,7 +64,6 @@ export function DeleteAccountScreen(): ReactElement {
         {...passwordProps}
         error={isPasswordWrong ? t('passwordWrong') : passwordProps.error}
       />
-      {!isPasswordWrong && <ErrorBanner errorCode={form.errorCode} />}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { AppText, Button, useMessages } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 
 import { EmailField } from '../account/EmailField';
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -30,11 +30,10 @@ export function ForgotPasswordScreen({
   return (
     <Screen
       header={<ScreenHeader title={t('resetTitle')} />}
-      footer={<Button label={t('sendCode')} isBusy={form.isSubmitting} onPress={form.submitForm} />}
+      footer={<SubmitButton form={form} label={t('sendCode')} />}
     >
       <AppText color="textMuted">{t('forgotInstruction')}</AppText>
       <EmailField {...form.getFieldProps('email')} />
-      <ErrorBanner errorCode={form.errorCode} />
       <Button
         variant="text"
         label={t('hasCode')}

@@ -1,9 +1,9 @@
 import { membershipCreationSchema } from '@kinbell/domain';
-import { AppText, Button, useMessages } from '@kinbell/ui';
+import { AppText, useMessages } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 
 import { useOpenCircle } from '../circles/useOpenCircle';
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { TextField } from '../forms/TextField';
 import { useForm } from '../forms/useForm';
 import { Screen } from '../layout/Screen';
@@ -31,7 +31,7 @@ export function JoinCircleScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={t('joinTitle')} />}
-      footer={<Button label={t('join')} isBusy={form.isSubmitting} onPress={form.submitForm} />}
+      footer={<SubmitButton form={form} label={t('join')} />}
     >
       <AppText color="textMuted">{t('joinInstruction')}</AppText>
       <TextField
@@ -44,7 +44,6 @@ export function JoinCircleScreen(): ReactElement {
         onChange={text => codeProps.onChange(extractCode(text))}
         onSubmitEditing={form.submitForm}
       />
-      <ErrorBanner errorCode={form.errorCode} />
     </Screen>
   );
 }

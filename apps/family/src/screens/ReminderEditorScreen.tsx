@@ -1,8 +1,8 @@
-import { Banner, Button, commonMessages, useMessages } from '@kinbell/ui';
+import { Banner, useMessages } from '@kinbell/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
@@ -22,7 +22,6 @@ import { useTimezoneHint } from '../reminders/useTimezoneHint';
 export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): ReactElement {
   const { reminder } = route.params;
   const t = useMessages(reminderMessages);
-  const tCommon = useMessages(commonMessages);
   const timezoneHint = useTimezoneHint();
   const { form, baseReminder, conflict, dismissConflict } = useReminderForm(reminder, () =>
     closeScreen()
@@ -41,12 +40,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
           }
         />
       }
-      footer={
-        <>
-          <ErrorBanner errorCode={form.errorCode} />
-          <Button label={tCommon('save')} isBusy={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} hasErrorSummary />}
     >
       <TextField
         label={t('title')}

@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useCircle } from '../circles/CircleContext';
 import { PairingCodeField } from '../circles/PairingCodeField';
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -55,15 +55,11 @@ export function ReplaceTabletScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      header={header}
-      footer={<Button label={t('connect')} isBusy={form.isSubmitting} onPress={form.submitForm} />}
-    >
+    <Screen header={header} footer={<SubmitButton form={form} label={t('connect')} />}>
       <AppText color="textMuted">
         {t('replacementInstruction', { name: circle.seniorName })}
       </AppText>
       <PairingCodeField {...form.getFieldProps('pairingCode')} />
-      <ErrorBanner errorCode={form.errorCode} />
       {hasOldTablet && <Banner tone="warning" icon={Power} message={t('replacementWarning')} />}
     </Screen>
   );

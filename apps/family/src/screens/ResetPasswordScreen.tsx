@@ -1,11 +1,11 @@
 import { passwordResetSchema } from '@kinbell/domain';
-import { AppText, Button, useMessages } from '@kinbell/ui';
+import { AppText, useMessages } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 
 import { EmailField } from '../account/EmailField';
 import { PasswordField } from '../account/PasswordField';
 import { startSession } from '../account/session';
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { TextField } from '../forms/TextField';
 import { useForm } from '../forms/useForm';
 import { Screen } from '../layout/Screen';
@@ -31,12 +31,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
   return (
     <Screen
       header={<ScreenHeader title={t('resetTitle')} />}
-      footer={
-        <>
-          <ErrorBanner errorCode={form.errorCode} />
-          <Button label={t('savePassword')} isBusy={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('savePassword')} />}
     >
       <AppText color="textMuted">{t('resetInstruction')}</AppText>
       <EmailField {...form.getFieldProps('email')} />

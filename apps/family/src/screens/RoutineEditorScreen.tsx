@@ -1,22 +1,21 @@
 import { ROUTINE_KINDS, routineFieldsSchema, WEEKDAYS } from '@kinbell/domain';
-import { Button, ChoiceGroup, commonMessages, IconButton, useMessages } from '@kinbell/ui';
-import Trash from 'lucide-react-native/icons/trash';
+import { ChoiceGroup, useMessages } from '@kinbell/ui';
 import { type ReactElement, useState } from 'react';
 
 import { useCircle } from '../circles/CircleContext';
-import { ErrorBanner } from '../forms/ErrorBanner';
 import { Field } from '../forms/Field';
+import { SubmitButton } from '../forms/SubmitButton';
 import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useForm } from '../forms/useForm';
 import { WeekdaysField } from '../forms/WeekdaysField';
+import { DeleteIconButton } from '../layout/DeleteIconButton';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { reminderMessages } from '../locales/reminderMessages';
 import { routineMessages } from '../locales/routineMessages';
 import type { ScreenProps } from '../navigation/routes';
-import { DeleteRoutineDialog } from '../routines/DeleteRoutineDialog';
 import { RoutineTimeField } from '../routines/RoutineTimeField';
 import { useServices } from '../state/hooks';
 import { WeatherCityRow } from '../weather/WeatherCityRow';
@@ -27,9 +26,7 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>): Re
   const { id: circleId, seniorName, members } = useCircle();
   const t = useMessages(routineMessages);
   const tReminder = useMessages(reminderMessages);
-  const tCommon = useMessages(commonMessages);
   const [routineId] = useState(() => routine?.id ?? adapters.generateId());
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
   const form = useForm({
     schema: routineFieldsSchema,
@@ -56,12 +53,18 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>): Re
   const { discardDialog, closeScreen } = useDiscardGuard(form.isDirty);
   const { kind, active } = form.values;
   const { error: contactError, ...contactProps } = form.getFieldProps('contactId');
+  async function deleteRoutine(): Promise<void> {
+    await api.routines.deleteRoutine(circleId, routineId);
+    invalidateQueries('routine:deleted');
+    closeScreen();
+  }
+
   const deleteButton = routine && (
-    <IconButton
-      icon={Trash}
-      color="danger"
+    <DeleteIconButton
       accessibilityLabel={t('deleteRoutine')}
-      onPress={() => setIsDeleteDialogOpen(true)}
+      title={t('deleteTitle')}
+      message={t('deleteMessage')}
+      sendRequest={deleteRoutine}
     />
   );
 
@@ -70,12 +73,7 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>): Re
       header={
         <ScreenHeader title={t(routine ? 'editRoutine' : 'newRoutine')} action={deleteButton} />
       }
-      footer={
-        <>
-          <ErrorBanner errorCode={form.errorCode} />
-          <Button label={tCommon('save')} isBusy={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} hasErrorSummary />}
     >
       <Field label={t('kind')} hint={t(`${kind}Hint`, { name: seniorName })}>
         <ChoiceGroup
@@ -112,13 +110,6 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>): Re
           label={t('pause')}
           value={!active}
           onChange={isPaused => form.getFieldProps('active').onChange(!isPaused)}
-        />
-      )}
-      {routine && isDeleteDialogOpen && (
-        <DeleteRoutineDialog
-          routine={routine}
-          onDeleted={closeScreen}
-          onClose={() => setIsDeleteDialogOpen(false)}
         />
       )}
       {discardDialog}

@@ -3,6 +3,7 @@ import { Button, EmptyState, useMessages } from '@kinbell/ui';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useCircle } from '../circles/CircleContext';
 import { QueryContent } from '../layout/QueryContent';
@@ -33,7 +34,13 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>): ReactEl
       footer={<Button icon={Plus} label={t('newRoutine')} onPress={openEditor} />}
     >
       <QueryContent query={query}>{renderRoutines}</QueryContent>
-      <WeatherCityRow />
+      <View style={styles.weatherCity}>
+        <WeatherCityRow />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  weatherCity: { marginTop: 'auto', paddingTop: 12 },
+});

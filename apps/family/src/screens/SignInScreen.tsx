@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmailField } from '../account/EmailField';
 import { PasswordField } from '../account/PasswordField';
 import { startSession } from '../account/session';
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { Screen } from '../layout/Screen';
 import { authMessages } from '../locales/authMessages';
@@ -41,8 +41,7 @@ export function SignInScreen(): ReactElement {
       </View>
       <EmailField {...form.getFieldProps('email')} />
       <PasswordField onSubmitEditing={form.submitForm} {...form.getFieldProps('password')} />
-      <ErrorBanner errorCode={form.errorCode} />
-      <Button label={t('signIn')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label={t('signIn')} />
       <Button
         variant="outlined"
         label={t('createAccount')}

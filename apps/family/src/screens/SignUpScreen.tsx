@@ -1,12 +1,12 @@
 import { signUpSchema } from '@kinbell/domain';
-import { Button, useLocale, useMessages } from '@kinbell/ui';
+import { useLocale, useMessages } from '@kinbell/ui';
 import type { ReactElement } from 'react';
 
 import { EmailField } from '../account/EmailField';
 import { NameField } from '../account/NameField';
 import { PasswordField } from '../account/PasswordField';
 import { startSession } from '../account/session';
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -31,14 +31,11 @@ export function SignUpScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={t('createAccount')} />}
-      footer={
-        <Button label={t('createAccount')} isBusy={form.isSubmitting} onPress={form.submitForm} />
-      }
+      footer={<SubmitButton form={form} label={t('createAccount')} />}
     >
       <NameField {...form.getFieldProps('displayName')} />
       <EmailField {...form.getFieldProps('email')} />
       <PasswordField isNew onSubmitEditing={form.submitForm} {...form.getFieldProps('password')} />
-      <ErrorBanner errorCode={form.errorCode} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { saveAccount } from '../account/session';
 import { useAccount } from '../account/useAccount';
 import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { TextField } from '../forms/TextField';
 import { useForm } from '../forms/useForm';
 import { useRequest } from '../forms/useRequest';
@@ -37,7 +38,7 @@ export function VerifyEmailScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={t('verifyTitle')} />}
-      footer={<Button label={t('verify')} isBusy={form.isSubmitting} onPress={form.submitForm} />}
+      footer={<SubmitButton form={form} label={t('verify')} />}
     >
       <AppText color="textMuted">{t('verifyInstruction', { email })}</AppText>
       <TextField
@@ -48,7 +49,6 @@ export function VerifyEmailScreen(): ReactElement {
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('code')}
       />
-      <ErrorBanner errorCode={form.errorCode} />
       <Button
         variant="text"
         label={t('resendCode')}

@@ -9,6 +9,9 @@ import { useRequest } from '../forms/useRequest';
 import { todoMessages } from '../locales/todoMessages';
 import { useServices } from '../state/hooks';
 
+/** A longer name is clipped in the placeholder at 360 dp. */
+const MAX_PLACEHOLDER_NAME_LENGTH = 6;
+
 interface AddTodoFormProps {
   onAdded(): void;
 }
@@ -44,12 +47,15 @@ export function AddTodoForm({ onAdded }: AddTodoFormProps): ReactElement {
         <TextBox
           ref={inputRef}
           aria-label={t('newItem')}
-          placeholder={t('newItemHint', { name: circle.seniorName })}
+          placeholder={
+            circle.seniorName.length > MAX_PLACEHOLDER_NAME_LENGTH
+              ? t('newItem')
+              : t('newItemHint', { name: circle.seniorName })
+          }
           value={text}
           hasError={Boolean(errorText)}
           enterKeyHint="done"
           submitBehavior="submit"
-          blurOnSubmit={false}
           onChangeText={setText}
           onSubmitEditing={isBlank ? () => Keyboard.dismiss() : submitText}
           style={styles.input}

@@ -1,13 +1,12 @@
 import type { DisplayedTodo } from '@kinbell/client';
 import { todoCreationSchema } from '@kinbell/domain';
-import { Button, commonMessages, useMessages } from '@kinbell/ui';
+import { AppText, Button, commonMessages, useMessages } from '@kinbell/ui';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
-import { ErrorBanner } from '../forms/ErrorBanner';
+import { SubmitButton } from '../forms/SubmitButton';
 import { TextField } from '../forms/TextField';
 import { useForm } from '../forms/useForm';
-import { ConfirmDialog } from '../layout/ConfirmDialog';
 import { Dialog } from '../layout/Dialog';
 import { navigationMessages } from '../locales/navigationMessages';
 import { todoMessages } from '../locales/todoMessages';
@@ -45,6 +44,19 @@ export function EditTodoDialog({ todo, onClose }: EditTodoDialogProps): ReactEle
     onClose();
   }
 
+  // Both views share one Dialog. When nested modals unmount together, iOS can dismiss only the
+  // inner one, and the outer one then blocks every touch.
+  if (isConfirmingDiscard) {
+    const resumeEditing = (): void => setIsConfirmingDiscard(false);
+    return (
+      <Dialog title={tNavigation('discardTitle')} onClose={resumeEditing}>
+        <AppText color="textMuted">{tNavigation('discardMessage')}</AppText>
+        <Button variant="danger" label={tNavigation('discard')} onPress={onClose} />
+        <Button variant="text" label={tCommon('cancel')} onPress={resumeEditing} />
+      </Dialog>
+    );
+  }
+
   return (
     <Dialog title={t('editTitle')} onClose={requestClose}>
       <TextField
@@ -56,19 +68,9 @@ export function EditTodoDialog({ todo, onClose }: EditTodoDialogProps): ReactEle
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('text')}
       />
-      <ErrorBanner errorCode={form.errorCode} />
-      <Button label={tCommon('save')} onPress={form.submitForm} />
+      <SubmitButton form={form} />
       <Button variant="danger" icon={Trash} label={tCommon('delete')} onPress={deleteTodo} />
       <Button variant="text" label={tCommon('cancel')} onPress={requestClose} />
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={tNavigation('discardTitle')}
-          message={tNavigation('discardMessage')}
-          confirmLabel={tNavigation('discard')}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Dialog>
   );
 }

@@ -14,6 +14,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCircle } from '../circles/CircleContext';
+import { BannerButton } from '../layout/BannerButton';
 import { todoMessages } from '../locales/todoMessages';
 import { useFamilySelector, useServices } from '../state/hooks';
 
@@ -38,11 +39,10 @@ export function TodoNotices(): ReactElement | null {
           title={t('rejected', { text: rejection.text })}
           message={tError(rejection.errorCode)}
         >
-          <Button
-            variant="danger"
+          <BannerButton
+            tone="danger"
             label={tCommon('close')}
             onPress={() => todos.dismissRejection(rejection.id)}
-            style={styles.closeButton}
           />
         </Banner>
       )}
@@ -67,7 +67,6 @@ export function TodoNotices(): ReactElement | null {
 
 const styles = StyleSheet.create({
   notices: { gap: 8, paddingHorizontal: 16, paddingVertical: 8 },
-  closeButton: { alignSelf: 'flex-start', marginTop: 6 },
   undoBar: { alignItems: 'center', flexDirection: 'row', padding: 4, paddingLeft: 14 },
   undoText: { flex: 1 },
 });
