@@ -1,7 +1,5 @@
 import preset from 'jest-expo/android/jest-preset.js';
 
-import { WORKER_COUNT } from './test/workerCount.js';
-
 /** Packages whose React Native entry point is an ES module. */
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
@@ -29,6 +27,7 @@ export default {
     // Already CommonJS, and by far the largest input that Babel would get.
     '/node_modules/react-native/Libraries/Renderer/implementations/',
   ],
-  maxWorkers: WORKER_COUNT,
+  // With a cold cache, each further worker only repeats the same Babel transforms.
+  maxWorkers: 2,
   testTimeout: 90_000,
 };

@@ -1,10 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
-import { WORKER_COUNT } from './test/workerCount.js';
-
 const SHARED_OPTIONS = {
   // Loading the server takes longer than most files run. Each file still has its own database.
   isolate: false,
+  // No test crashes PostgreSQL, so a commit need not wait for the disk.
+  env: { PGOPTIONS: '-c synchronous_commit=off' },
   restoreMocks: true,
   unstubEnvs: true,
   testTimeout: 120_000,
@@ -14,7 +14,8 @@ const SHARED_OPTIONS = {
 
 export default defineConfig({
   test: {
-    maxWorkers: WORKER_COUNT,
+    // A file with two servers can open 30 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     projects: [
       {
         test: {

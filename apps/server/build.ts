@@ -1,3 +1,3 @@
 import { bundleServer } from './bundleServer';
 
-await bundleServer('dist/main.js');
+await bundleServer('src/main.ts', 'dist/main.js');

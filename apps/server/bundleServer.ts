@@ -2,11 +2,10 @@ import { build } from 'esbuild';
 
 import manifest from './package.json' with { type: 'json' };
 
-/** Bundles src/main.ts into `outputFile`, which must be in dist/ to find the migrations. */
-export async function bundleServer(outputFile: string): Promise<void> {
+/** Bundles `entryFile` into `outputFile`, which must be in dist/ to find the migrations. */
+export async function bundleServer(entryFile: string, outputFile: string): Promise<void> {
   await build({
-    absWorkingDir: import.meta.dirname,
-    entryPoints: ['src/main.ts'],
+    entryPoints: [entryFile],
     outfile: outputFile,
     bundle: true,
     platform: 'node',

@@ -1,15 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
-import { resolve } from 'node:path';
-
 import { Client } from 'pg';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 
-import { bundleServer } from '../../apps/server/bundleServer';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createTestCircle } from '../fixtures/circles';
 import { startDatabaseProxy } from './databaseProxy';
 import { spawnServerProcess } from './serverProcess';
+import { createTestBundle } from './testBundle';
 import { closeTestClients } from './testClients';
 import { createTestEnvironment } from './testEnvironment';
 import { startTestSmtpServer } from './testSmtpServer';
@@ -18,12 +14,11 @@ import { waitUntil } from './waitUntil';
 
 /** Provides a Vitest file with what production processes share: database, media and SMTP. */
 export function setUpDeployment() {
-  const bundlePath = resolve(`apps/server/dist/test-${randomUUID()}.js`);
   const servers = [];
-  let environment, databaseClient;
+  let bundle, environment, databaseClient;
 
   beforeAll(async () => {
-    await bundleServer(bundlePath);
+    bundle = await createTestBundle('apps/server/src/main.ts');
     environment = await createTestEnvironment();
     databaseClient = new Client(environment.variables.DATABASE_URL);
     await databaseClient.connect();
@@ -40,12 +35,12 @@ export function setUpDeployment() {
     await Promise.all(servers.map(server => server.stop('SIGKILL')));
     deployment.databaseProxy.close();
     await Promise.all([deployment.smtp.close(), databaseClient.end()]);
-    await Promise.all([environment.remove(), rm(bundlePath), rm(`${bundlePath}.map`)]);
+    await Promise.all([environment.remove(), bundle.remove()]);
   });
 
   const deployment = {
     spawnServer(overrides = {}) {
-      const server = spawnServerProcess(bundlePath, { ...deployment.variables, ...overrides });
+      const server = spawnServerProcess(bundle.path, { ...deployment.variables, ...overrides });
       servers.push(server);
       return server;
     },

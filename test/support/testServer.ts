@@ -2,14 +2,17 @@ import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { on, once } from 'node:events';
 
+import { createTestBundle } from './testBundle';
+
 /** Forks the real server on a temporary database, for Jest and Playwright. */
 export async function startTestServer() {
-  const child = fork('test/support/testServerProcess.ts', { execArgv: ['--import', 'tsx'] });
+  const bundle = await createTestBundle('test/support/testServerProcess.ts');
+  const child = fork(bundle.path, { execArgv: [] });
   const exit = once(child, 'exit');
   const [{ url, jwtSecret, databaseUrl }] = await Promise.race([
     once(child, 'message'),
     exit.then(([code]) => Promise.reject(new Error(`Test server exited with code ${code}`))),
-  ]);
+  ]).finally(bundle.remove);
 
   return {
     url,
