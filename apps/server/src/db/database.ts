@@ -15,7 +15,6 @@ const IDLE_POLL_INTERVAL_MS = 20;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export const UNIQUE_VIOLATION = '23505';
-export const FOREIGN_KEY_VIOLATION = '23503';
 export const CHECK_VIOLATION = '23514';
 
 /** The connection pool or a transaction on it. */

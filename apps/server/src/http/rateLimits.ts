@@ -7,7 +7,7 @@ import type { ServerContext } from '../context';
 import { HttpError } from './httpError';
 
 /** A limit by address is generous, because a care home or a mobile carrier shares one address. */
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   // These count every request.
   signUpByAddress: { maxCount: 600, windowMs: HOUR_MS },
   deviceRegistrationByAddress: { maxCount: 600, windowMs: HOUR_MS },

@@ -6,8 +6,8 @@ import { composeNotification } from './composeNotification';
 import { notifications, type QueuedNotification } from './notificationTables';
 
 /** The time after which another process repeats the attempt of a killed one. */
-export const DELIVERY_LEASE_MS = 90 * SECOND_MS;
-export const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
+const DELIVERY_LEASE_MS = 90 * SECOND_MS;
+const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 /** About 3 days at MAX_RETRY_DELAY_MS. */
 const MAX_ATTEMPT_COUNT = 436;
