@@ -28,6 +28,13 @@ describe('classifyIntent', () => {
       'pon la luz que me he caído',
       '给儿子打电话，我喘不过气',
     ],
+    ['emergency', 'my belly hurts terribly', 'tengo un dolor atroz', '肚子疼得受不了'],
+    ['emergency', 'he is pale and shaking', 'está pálido y temblando', '他又发抖又出汗'],
+    ['emergency', 'I smashed my elbow', 'me aplasté el dedo', '手指夾破了'],
+    ['emergency', 'I fell behind the sofa', 'me caí detrás del sofá', '我摔在沙发后面'],
+    ['emergency', 'it reeks of gas', 'apesta a gas', '瓦斯漏了'],
+    ['dosing', 'when should I take my pills', 'cuándo tomo las pastillas', '药什么时候吃'],
+    ['dosing', 'may I take Zestril', 'puedo tomar Zestril', '可以多吃一颗吗'],
     ['dosing', 'can I cut this tablet in half', 'puedo partir la pastilla', '藥可以掰開吃嗎'],
     [
       'dosing',
@@ -50,6 +57,8 @@ describe('classifyIntent', () => {
     ['greeting', 'good morning', 'buenos días', '早上好'],
     ['thanks', 'thanks a lot', 'muchas gracias', '谢谢你'],
     ['goodbye', 'thanks, bye', 'hasta mañana', '再見'],
+    ['chat', 'my knee hurts a little', 'me duele un poco la rodilla', '膝盖有点疼'],
+    ['chat', 'the king died of a heart attack', 'el rey murió de un infarto', '国王死于中风'],
     ['chat', 'I fell asleep early', 'me muero de hambre', '笑死我了'],
   ])('returns %s for "%s" and its translations', (expected, ...transcripts) => {
     expect(classifyTranslations(transcripts)).toEqual([expected, expected, expected]);
@@ -62,6 +71,8 @@ describe('classifyIntent', () => {
     ["I'll take it after breakfast", 'me la tomo después de desayunar', '吃完早饭再吃药'],
     ['can I take my pills in a minute', 'puedo tomarla luego', '等会再吃药可以吗'],
     ['I forgot to take my pills', 'se me olvidó la pastilla', '我忘了吃药'],
+    ["I can't reach my heart pills", 'no puedo alcanzar las pastillas', '我拿不到心脏药'],
+    ['I meant to take it', 'pensaba tomarla', '本来想吃的'],
     ['I should take my pills', 'tengo que tomar la pastilla', '我该吃药了'],
   ])('does not interrupt an alert for "%s" or its translations', (...transcripts) => {
     const intents = classifyTranslations(transcripts);

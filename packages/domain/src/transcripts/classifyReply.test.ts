@@ -39,7 +39,7 @@ const NON_CONFIRMATIONS = {
   acknowledgement: { en: ['okay', 'yes please'], es: ['vale', 'ah ya'], zh: ['好', '知道了'] },
   idiom: {
     en: ['Well done!', 'done deal'],
-    es: ['¡Bien hecho!', 'de hecho'],
+    es: ['¡Bien hecho!', 'de hecho', 'ya está bien'],
     zh: ['有点', '对了'],
   },
   imperative: { en: ['take it'], es: ['Tome la pastilla'], zh: ['把药吃了'] },

@@ -11,6 +11,6 @@ export function containsDosingAdvice(text: string, locale: Locale): boolean {
   if (text.length > MAX_TRANSCRIPT_LENGTH) return true;
   // A model may answer in English whatever language it was asked to use.
   return [...new Set<Locale>([locale, 'en'])].some(language =>
-    containsPhrase(tokenizeTranscript(text, language), LANGUAGES[language].safety.dosingAdvice)
+    containsPhrase(tokenizeTranscript(text, language), LANGUAGES[language].dosingAdvice)
   );
 }

@@ -11,6 +11,11 @@ import { removeDiacritics } from './tokenizeTranscript';
  */
 export type Phrases = readonly string[];
 
+/** Returns a template group that matches any of `alternatives`, none of which may contain `&`. */
+export function joinAlternatives(alternatives: Phrases): string {
+  return `(${alternatives.join('|')})`;
+}
+
 /** A state of an acyclic, nondeterministic automaton over tokens. */
 export interface State {
   literalTargets: Map<string, State>;

@@ -49,14 +49,6 @@ export interface AnswerPhrases {
   refusal: Phrases;
 }
 
-export interface SafetyRules {
-  emergency: SearchRule;
-  /** A question about how much, when or whether to take a medicine. */
-  dosing: SearchRule;
-  /** A statement that answers such a question. */
-  dosingAdvice: SearchRule;
-}
-
 /** In order of precedence: the first intent whose rule matches wins. */
 export const REQUEST_INTENTS = [
   'checkConfirmation',
@@ -97,7 +89,11 @@ export interface PhraseTables {
   replies: ReplyPhrases;
   tasks: TaskRules;
   answers: AnswerPhrases;
-  safety: SafetyRules;
+  emergency: SearchRule;
+  /** A question about how much, when or whether to take a medicine. */
+  dosing: SearchRule;
+  /** A statement that answers such a question. */
+  dosingAdvice: SearchRule;
   requests: RequestRules;
   media: MediaPhrases;
   todos: TodoPatterns;

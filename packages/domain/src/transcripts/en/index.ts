@@ -1,5 +1,6 @@
+export * from './dosing';
+export * from './emergency';
 export * from './media';
 export * from './replies';
 export * from './requests';
-export * from './safety';
 export * from './tasks';

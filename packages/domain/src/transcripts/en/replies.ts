@@ -6,7 +6,7 @@ const QUALIFIER =
 // Counts stop at four, because a larger one may report an overdose.
 const DETERMINER = `[[all|both] [of] (my|the|those|these|me|todays)|a|an|both|all] [one|two|three|four|1|2|3|4] [${QUALIFIER}] [${QUALIFIER}]`;
 const PRONOUN =
-  '(it [all]|that [one]|(them|em|those) [all|both]|(all|both) [of (them|it|those)]|all (two|three|four)|everything|the lot|mine)';
+  '(it [all]|that [one]|(them|em|those) [all|both]|(all|both) [of (them|it|those)]|all (two|three|four)|everything|every [single|last] one [of them]|the lot|mine)';
 const READING =
   '([blood] (pressure|sugar|sugars|glucose) [reading|level*|check]|bp|temperature|weight|pulse|oxygen|reading*)';
 const ACTIVITY =
@@ -15,18 +15,18 @@ const MEAL =
   '(breakfast|lunch|dinner|supper|meal|food|snack|[some|[big|full] (glass|glasses|cup) of] (water|tea|milk|juice)|drink|glass)';
 const TREATMENT = `(${MEDICINE}|vitamin (b|c|d)|${QUALIFIER} (one|ones)|shot|jab|cream|lotion|spray|nebuli*|hearing aid*|[compression] (stockings|socks)|dressing|bandage)`;
 const THING = `${DETERMINER} (${TREATMENT}|${READING}|${ACTIVITY}|${MEAL})`;
-const OBJECT = `(${PRONOUN}|${THING} [and ${THING}])`;
+const OBJECT = `(${PRONOUN}|${THING} [and ${THING}|you (told me to|said|mentioned)])`;
 
 const ADVERB =
   '[already|just [now|this (minute|second)]|only just|definitely|certainly|sure|really]';
 const SUBJECT = `[i ${ADVERB} [have]] ${ADVERB}`;
 const DURATION = `((a|an|one|a few|a couple [of]|half an|another|[another] ${NUMBER}) [more|little] (minute*|min|mins|moment*|second*|sec|hour*|while|bit|tick|mo|jiffy))`;
 const MEALTIME =
-  '((with|after|before|at) [my|the|a] (breakfast|lunch|lunchtime|dinner|supper|tea|coffee|food|meal|[some|(glass|cup|sip) of] (water|milk|tea|[orange|apple] juice)))';
+  '([right|just|straight] (with|after|before|at) [my|the|a] (breakfast|lunch|lunchtime|dinner|supper|tea|coffee|food|meal|[some|(glass|cup|sip) of] (water|milk|tea|[orange|apple] juice)))';
 const RECENTLY = `[just|about] (a [little] (moment|minute|second|while)|(a few|a couple of|${NUMBER}) minutes|[half] an hour) (ago|back)`;
 const EARLIER_TODAY = `[already|now|just now|earlier [on]|first thing|${RECENTLY}] [today|this (morning|afternoon|evening)|tonight] [${MEALTIME}|on time|as (usual|always)|(like|as) (you (said|asked|told me)|always|i always do)|already|too|as well]`;
 
-const LATER = `([a [little] [bit]] later [on|today]|soon|shortly|afterwards|tonight|this (afternoon|evening)|(in|after) [about|just] (${DURATION}|${NUMBER}|some time)|(after|when|once|as soon as) _ [_] [_] [_] [_])`;
+const LATER = `([a [little] [bit]] later [on|today]|soon|shortly|afterwards|tonight|this (afternoon|evening)|(in|after) [about|just] (${DURATION}|${NUMBER}|some time)|(after|when !(should|shall|can|do|must|am|is|are)|once|as soon as) _ [_] [_] [_] [_])`;
 const DO_TASK = `((do|take|have|check|get [round|around] to|get|use|drink|eat|finish|put in|go [for]) [${OBJECT}]|put ${OBJECT} (in|on))`;
 const INTEND =
   '(i (will|shall)|i am [just] (going|about) to|[just] (about|going) to|let me|will) [just|go [and]]';
@@ -41,18 +41,18 @@ const EMPHASIS =
 
 export const replies: ReplyPhrases = {
   completion: [
-    `[(it|that|everything) is|(they|those) are|i am|(it|that) (has|is) been] ${ADVERB} [all|both] (done|finished|complete|completed|taken care of|sorted) ${EARLIER_TODAY}`,
+    `[(it|that|everything) is|that (ones|one is)|(they|those) are|i am|(it|that) (has|is) [all] been] ${ADVERB} [all|both] (done|finished|complete|completed|taken care of|sorted) ${EARLIER_TODAY}`,
     `[(it|that) is [been]|they (are|have been)] ${ADVERB} [all|both] taken ${EARLIER_TODAY}`,
     `[that is] ${THING} [is|are|(has|have) been] ${ADVERB} [all] (done|taken|finished|checked|completed) ${EARLIER_TODAY}`,
     `${DETERMINER} ${TREATMENT} (is|are) (in|on)`,
-    `${SUBJECT} (took|taken|had|did|done|finished [taking|doing]|completed|swallowed|drank|drunk|ate|eaten|used|applied|checked|measured|tested|injected|(took|taken) care of) ${OBJECT} ${EARLIER_TODAY}`,
-    `i ${ADVERB} did (take|do|have|finish|check|drink|use|go for) ${OBJECT} ${EARLIER_TODAY}`,
+    `${SUBJECT} (took|taken|had|did|done|finished [taking|doing]|completed|swallowed|drank|drunk|ate|eaten|used|applied|checked|measured|tested|injected|(took|taken) care of|(seen|saw) to|dealt with|handled) ${OBJECT} ${EARLIER_TODAY}`,
+    `i ${ADVERB} did [indeed] (take|do|have|finish|check|drink|use|go for) ${OBJECT} ${EARLIER_TODAY}`,
     `${SUBJECT} (finished|done|taken|already took|completed|eaten|ate|exercised|walked|showered|stretched|measured) ${EARLIER_TODAY}`,
     `${SUBJECT} put (${OBJECT} (in|on)|(in|on) ${THING}|${DETERMINER} (drops|eyedrops)) ${EARLIER_TODAY}`,
     `${SUBJECT} ((went|been|gone) [out] (for|on)|(got|came|come) back from) ${DETERMINER} ${ACTIVITY} ${EARLIER_TODAY}`,
     `${SUBJECT} ((gave|given) myself|changed) ${DETERMINER} ${TREATMENT} ${EARLIER_TODAY}`,
     `${SUBJECT} ((brushed|cleaned) my teeth|weighed myself|(fed|walked) (the|my) (cat|dog)|watered (the|my) plants|locked (up|the door*)) ${EARLIER_TODAY}`,
-    `${SUBJECT} got ${OBJECT} done`,
+    `${SUBJECT} got ${OBJECT} (done|down me)`,
     '[i] (already|just) (did|have)|i (did|have) (already|just now)|done and dusted',
     '[you can] mark (it|that|this) [as] (done|taken|complete)',
     `(${DETERMINER} ${MEDICINE}|it|they) (went|has gone|have gone) down (fine|the hatch)`,
@@ -70,7 +70,7 @@ export const replies: ReplyPhrases = {
     'you got (it|that) [right]',
     `[${ASSERT}] [${CLAIM_IS}] [a|an] [big|definite|resounding|firm|clear|solid|emphatic|absolute|definitely] (yes|affirmative) [(from|for) me|to that|(as|is) (my|the) (answer|response)]`,
     `${YES} (it is|they are|that is (it|so)|i agree|i remembered)|i [can] confirm [it|that]`,
-    '(i [definitely|certainly|sure|really|most certainly]|sure|course i) (did|have)',
+    '(i [definitely|certainly|sure|really|most certainly]|sure|certainly|course i) (did|have)',
     `${YES} [i (did|have)] (already|just now|${RECENTLY})`,
   ],
   snooze: [
@@ -107,7 +107,7 @@ export const replies: ReplyPhrases = {
   ],
   // "OK" is a courtesy because it agrees to do the task, and does not say that it is done.
   courtesy: [
-    'oh|ah|um|uh|er|erm|well|why|ok|all right|kinbell|actually|cheers|ta|heck|hell',
+    'oh|ah|um|uh|mm [hmm]|mhm|er|erm|well|why|ok|all right|kinbell|actually|cheers|ta|heck|hell',
     '(thanks|thank you) [very much|so much|a lot|kindly] [for (asking|checking|reminding me|the reminder)]',
     '[my] (dear|love|darling)|dearie|honey|hon|sweetheart|sweetie|pet|sir|maam|madam|miss|mate',
     'ji',

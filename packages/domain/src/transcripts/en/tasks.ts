@@ -31,7 +31,8 @@ export const tasks: TaskRules = {
   },
   careRoutine: {
     phrases: [
-      `(my|the) [_] [_] (${EXERCISE}|water)|checked|measured|tested|(went|been) for a walk`,
+      `(my|the) [_] [_] (${EXERCISE}|water)|my [blood] ${MEASUREMENT}|checked|measured|tested|(went|been) for a walk`,
+      '(glass|glasses) of water',
       `(yes|yeah|yep|already|done|did) & (${EXERCISE}|${MEASUREMENT}|water)`,
     ],
   },

@@ -7,7 +7,7 @@ const QUALIFIER =
 const DETERMINER = '[todas|todos|toda|todo] [el|la|los|las|mi|mis|un|una] [dos|tres|cuatro|2|3|4]';
 const TASK = `(${MEDICINE}|crema|audífonos|medias|presión|tensión|azúcar|glucosa|temperatura|paseo|paseíto|caminata|vuelta|ejercicio*|estiramientos|gimnasia|terapia|tarea|desayuno|almuerzo|comida|cena|[(vaso|vasos|vasito) de] (agua|agüita|leche))`;
 const THING = `(${DETERMINER} ${TASK} [${QUALIFIER}]|(la|las) ${QUALIFIER})`;
-const OBJECT = `(${THING} [y ${THING}]|todo|todas|todos|toditas|eso|(las|los) (dos|tres))`;
+const OBJECT = `(${THING} [y ${THING}]|todo|todas|todos|toditas|eso|la mía|las mías|(las|los) (dos|tres))`;
 const CLITIC = '(lo|la|los|las)';
 
 // These differ from an imperative only by their accent, so they need a word before them.
@@ -17,34 +17,34 @@ const PRETERITE = '(hice|puse|bebí|medí|comí)';
 const PARTICIPLE =
   '(tomado|hecho|terminado|acabado|completado|puesto|bebido|medido|echado|aplicado|inyectado|pinchado|usado|revisado|mirado)';
 const INFINITIVE =
-  '(tomar*|hacer*|terminar*|poner*|beber*|medir*|echar*|aplicar*|inyectar*|revisar*|usar*|comer|desayunar|cenar|caminar|dar)';
+  '(tomar*|tragar*|hacer*|terminar*|poner*|beber*|medir*|echar*|aplicar*|inyectar*|revisar*|usar*|comer|desayunar|cenar|caminar|dar)';
 const DID = `(${AMBIGUOUS_PRETERITE}|${PRETERITE}|he ${PARTICIPLE})`;
-const SUBJECT = '[yo] [[que] ya|recién|ahorita|justo]';
+const SUBJECT = '[yo] [hoy] [[que] ya|sí que|hace [un] rato que|recién|ahorita|ahora mismo|justo]';
 const DURATION = `((${NUMBER}|unos|unos ${NUMBER}|un par de|media|otros ${NUMBER}) (minut*|moment*|segund*|rato|ratito|ratico|hora*|poco|poquito) [más])`;
 const MEALTIME =
-  '((con|en|después de|después del|antes de|antes del) [el|la] (desayun*|almuerzo|almorzar|comida|comer|cena|cenar|café|agua))';
+  '([justo] (con|en|después de|después del|antes de|antes del) [el|la|mi|un [(poco|vaso) de]] (desayun*|almuerzo|almorzar|comida|comer|cena|cenar|café|cafecito|té|leche|jugo|zumo|agua|agüita))';
 const RECENTLY = `hace ([un] (rato|ratito|moment*)|(${NUMBER}|unos) minut*|(media|una) hora|poco|poquito|nada)`;
 const EARLIER_TODAY = `[ya|recién|ahora mismo|ahorita|antes|${RECENTLY}] [hoy] [(esta|en la|por la|a la) (mañana|tarde)] [temprano|tempranito|${MEALTIME}|como siempre|también]`;
 
-const LATER = `([un poco] más (tarde|tardecito)|luego|lueguito|después [(de|del) _ [_] [_]]|[más] al (rato|ratito)|ahorita|enseguida|en seguida|(en|dentro de) ${DURATION}|(cuando|en cuanto) _ [_] [_] [_]|esta (tarde|noche))`;
+const LATER = `([un poco] más (tarde|tardecito)|luego|lueguito|después [(de|del) _ [_] [_]]|[más] al (rato|ratito)|ahorita|enseguida|en seguida|(en|dentro de) ${DURATION}|(cuando !([me] [${CLITIC}] (tomo|pongo|toca*|debo|puedo|tengo|es|hay))|en cuanto) _ [_] [_] [_]|esta (tarde|noche))`;
 const WILL_DO = `([me] [${CLITIC}] (tomo|hago|pongo|mido|tomaré|haré|pondré|voy a ${INFINITIVE}) [${OBJECT}])`;
 
 export const replies: ReplyPhrases = {
   completion: [
-    '[ya] [todo|eso] [ya] [está|están|quedó] [todo] (listo|listito|hecho|hechito|tomadit*|hecha|hechos|terminado|completado|tomada|tomadas|tomado|tomados|puesta|puestas) [ya]',
-    'ya (está|estuvo|quedó)|[ya] (terminé|acabé)|misión cumplida',
+    '[ya] [todo|todas|todos|eso|esa|esas] [ya] [está|están|quedó] [todo] (listo|listito|hecho|hechito|tomadit*|hecha|hechos|terminado|completado|resuelto|tomada|tomadas|tomado|tomados|puesta|puestas) [ya]',
+    '[eso|esa|ese] ya (está|estuvo|quedó) [todo]|[ya] (terminé|acabé)|misión cumplida|ya me (encargué|ocupé) [de eso]',
     `${THING} [ya] [está|están] (tomad*|hech*|puest*|terminad*|medid*|lista|listas)`,
-    `[${THING}] ${SUBJECT} [me] ${CLITIC} ${DID} [ya] [${OBJECT}] ${EARLIER_TODAY}`,
+    `[${THING}|eso|esa|esas|ese|esos] ${SUBJECT} [me] ${CLITIC} ${DID} [ya] [${OBJECT}] ${EARLIER_TODAY}`,
     `${SUBJECT} (yo|ya|sí|me|recién) ${AMBIGUOUS_PRETERITE} [ya] ${OBJECT} ${EARLIER_TODAY}`,
     `${SUBJECT} [me] (${PRETERITE}|he ${PARTICIPLE}) [ya] ${OBJECT} ${EARLIER_TODAY}`,
     `[yo] (ya|sí) [me] ${DID} ${EARLIER_TODAY}`,
     `${SUBJECT} [me] [${CLITIC}] (acabo|terminé|acabé) de ${INFINITIVE} [${OBJECT}] ${EARLIER_TODAY}`,
     `(yo|ya|sí) (caminé|desayuné|almorcé|cené|comí|terminé|acabé|cumplí) ${EARLIER_TODAY}`,
     `${SUBJECT} he (terminado|acabado|caminado|paseado|desayunado|almorzado|comido|cenado) ${EARLIER_TODAY}`,
-    `${SUBJECT} ((salí|fui|he (salido|ido)) a (caminar|pasear|andar|dar ${THING})|(volví|regresé) (de caminar|(de|del) ${THING})) ${EARLIER_TODAY}`,
+    `${SUBJECT} ((salí|fui|he (salido|ido)) a (caminar|pasear|andar|dar ${THING})|(volví|regresé|he vuelto|vengo|acabo de (volver|regresar|llegar)) (de (caminar|pasear)|(de|del) ${THING})) ${EARLIER_TODAY}`,
     `${SUBJECT} me (inyecté|pinché|bañé|duché|pesé|(lavé|cepillé) los dientes|he (duchado|bañado|pesado|pinchado)) ${EARLIER_TODAY}`,
     `${SUBJECT} (regué las plantas|cerré la puerta|[le] di de comer (al|a la) (gat*|perr*))`,
-    `[ya] ${CLITIC} tengo (hech*|tomad*|puest*)`,
+    `[ya] (${CLITIC} tengo (hech*|tomad*|puest*)|tengo (hech*|puest*) ${THING})`,
     `${SUBJECT} [me] (di|he dado) (el|la|mi|un|una) (paseo|paseíto|caminata|vuelta) ${EARLIER_TODAY}`,
   ],
   affirmation: [
@@ -89,7 +89,7 @@ export const replies: ReplyPhrases = {
   ],
   // "Vale" is a courtesy because it agrees to do the task, and does not say that it is done.
   courtesy: [
-    'eh|pues|bueno|vale|ok|okay|okey',
+    'eh|ujú|pues|bueno|vale|ok|okay|okey',
     'kinbell|po|che',
     '[muchas|muchísimas|mil] gracias [por (recordármelo|recordarme|avisar|avisarme|preguntar|el (aviso|recordatorio))]',
     'descuida|descuide|no (te preocupes|se preocupe)|tranquila|tranquilo',
@@ -101,13 +101,13 @@ export const replies: ReplyPhrases = {
   filler: [
     'ah|ay|oh|uy|y|[muy|está|todo] bien|oye|oiga|mira|mire|hola|buenos días',
     'buenas (tardes|noches)|por favor|porfa|perdón|lo siento|no hay problema|sin problema',
-    'no se me (olvidó|ha olvidado)|[ya] (te|le) (dije|digo|he dicho) que|fíjese que',
+    'no se me (olvidó|ha olvidado)|[ya] (te|le) (dije|digo|he dicho) que|fíjese que|ahora sí',
   ],
   contrast: ['pero|es que'],
   idioms: [
     'bien (hech*|tomad*)|^y (listo|ya está) $|^ya ya [ya] $',
     `(terminé|acabé|terminado|acabado) (el|la|las|los|mi|mis) ${MEDICINE}`,
-    '^(lo|la) puse $',
+    '^(lo|la) puse $|ya (está|estuvo) (bien|bueno)',
   ],
 };
 

@@ -29,7 +29,7 @@ export const tasks: TaskRules = {
   careRoutine: {
     phrases: [
       'medí|medido|medir*|revisé|chequé|chequeé|controlé',
-      `(sí|ya|listo|mi|mis|los|hecho) & (${EXERCISE}|agua)`,
+      `(sí|ya|acabo|listo|mi|mis|los|hecho) & (${EXERCISE}|agua|presión|tensión|azúcar|glucosa|temperatura)`,
     ],
   },
 };

@@ -1,24 +1,31 @@
+import { joinAlternatives } from '../phraseAutomaton';
+
 export const NUMBER =
   '(#|un|una|uno|dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez|once|doce|quince|veinte|treinta|cuarenta|cincuenta|cien|quinientos|mil)';
 
 export const DOSE_UNIT =
-  '(pastill*|píldora*|tableta*|comprimido*|cápsula*|gragea*|dosis|gotas|gotitas|unidades)';
+  '(pastill*|píldora*|tableta*|comprimido*|cápsula*|gragea*|dosis|gota|gotas|gotitas|unidades)';
 
-export const DRUG_NAME = `(${[
-  'aspirina*|ibuprofeno*|paracetamol*|acetaminofén|tylenol|naproxeno|nolotil|metamizol|diclofenaco',
+export const DRUG_NAME = joinAlternatives([
+  'aspirina*|ibuprofeno*|paracetamol*|acetaminofén|tylenol|naproxeno|nolotil*|metamizol|diclofenaco',
   'tramadol|morfina|codeína|insulina|metformina|warfarina|sintrom|clopidogrel|estatina*',
-  'atorvastatina|simvastatina|enalapril|captopril|lisinopril|losartán|amlodipino|metoprolol',
-  'digoxina|nitroglicerina|furosemida|omeprazol|levotiroxina|eutirox|prednisona|gabapentina',
-  'amoxicilina|penicilina|melatonina|diazepam|lorazepam|clonazepam|alprazolam|orfidal|sertralina',
-].join('|')})`;
+  '*statina|*pril|*sartán|*dipino|*dipina|*olol|*azol|*cilina|*micina|*floxacino|*azepam|*azolam',
+  '*oxetina|*opram|*tiazida|*isona|*asona|*profeno|*tidina|*xabán|*purinol|*butamol|*clamida',
+  'adiro|gelocatil|ventolín|lexatin|valium|advil|dipirona|pregabalina|zolpidem|eliquis|xarelto',
+  'digoxina|nitroglicerina|furosemida|levotiroxina|eutirox|gabapentina',
+  'melatonina|orfidal|sertralina',
+  '*tadina|*losina|*rizina|*apina|*triptilina|*gliptina|*flozina|*dronato|*lactona|*fenaco|*pezilo|*darona',
+]);
 
-export const MEDICINE = `(${[
+export const MEDICINE = joinAlternatives([
   DOSE_UNIT,
   DRUG_NAME,
   'medicina*|medicamento*|medicación|remedio*|fármaco*|tratamiento|vitamina*|suplemento*|calcio',
   'antibiótico*|analgésico*|calmante*|anticoagulante*|antiinflamatorio*|diurético*|laxante*',
-  'somnífero*|antidepresivo*|inhalador*|inyección|inyecciones|jarabe|pomada|parche*|colirio|cortico*|cortisona|inhalacion*|mg|miligramo*',
-].join('|')})`;
+  'somnífero*|antidepresivo*|inhalador*|inyección|inyecciones|jarabe|pomada|parche*|colirio',
+  'antiácido*|antihistamínico*|tranquilizante*|ansiolítico*|sedante*|supositorio*|magnesio|aerosol|spray',
+  'cortico*|cortisona|inhalacion*|mg|miligramo*',
+]);
 
 export const RELATIVE =
   '(hija|hijo|hijos|familia|esposa|esposo|marido|mujer|herman*|mamá|madre|papá|padre|niet*|abuel*|sobrin*|nuera|yerno|cuidador*|vecin*|amig*)';
