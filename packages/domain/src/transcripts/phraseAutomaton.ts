@@ -55,13 +55,15 @@ function addGap(source: State, minTokenCount: number, maxTokenCount: number): St
   return target;
 }
 
-function addTokenPattern(source: State, pattern: RegExp): State {
-  return addTransition(source, 1, (tokens, index) => pattern.test(tokens[index] ?? ''));
+function addTokenTest(source: State, isMatch: (token: string) => boolean): State {
+  return addTransition(source, 1, (tokens, index) => isMatch(tokens[index] ?? ''));
 }
 
 function addWord(source: State, word: string): State {
-  if (word.includes('*'))
-    return addTokenPattern(source, new RegExp(`^${word.replace('*', '.*')}$`));
+  if (word.includes('*')) {
+    const [prefix = '', suffix = ''] = word.split('*');
+    return addTokenTest(source, token => token.startsWith(prefix) && token.endsWith(suffix));
+  }
   const target = source.literalTargets.get(word) ?? createState();
   source.literalTargets.set(word, target);
   return target;
@@ -91,7 +93,7 @@ function addSymbol(source: State, symbol: string, symbols: Iterator<string>): St
     case '$':
       return addTransition(source, 0, (tokens, index) => index === tokens.length);
     case '#':
-      return addTokenPattern(source, /^\d/);
+      return addTokenTest(source, token => /^\d/.test(token));
     case '_':
       return addGap(source, 1, 1);
     case '…':

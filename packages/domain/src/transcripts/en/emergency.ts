@@ -87,7 +87,7 @@ export const emergency: SearchRule = {
     `(^|${PERSON}|and) [have|has|is] [just|[have] gone and] ${FALLEN}`,
     '(fell|fallen|came off) [down|off|out of] [the|my|a] (stairs|step*|bed|*chair|*ladder|stool|toilet)',
     '(had|taken|took) a [bit of a|_] (fall|tumble|spill)|lost my (balance|footing)',
-    'hit the (floor|ground|pavement)|i am (down and|falling $)',
+    'head first|hit the (floor|ground|pavement)|i am (down and|falling $)',
     `${UNABLE} (get [back|myself|him|her] up|stand up|(pick|pull|lift) (myself|him|her)|get [back] (to|on) my feet|keep my balance|stay (conscious|awake after)|(roll|turn) over|sit up|get (off|out of) [the|my] (floor|toilet|ground|bath*|tub|shower|bed|*chair|couch|sofa))`,
     '(can|unable) (not|hardly|barely|to) (move|stand|walk|speak|talk|see|swallow|feel) [anything] ($|below|properly|at all|and|or|i|help|please|anymore)',
     `${UNABLE} (move|feel|lift|raise|use|(put [any] weight|stand|walk) on) (my|his|her|one) [left|right] ${BODY_PART}`,

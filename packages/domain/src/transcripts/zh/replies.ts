@@ -1,3 +1,4 @@
+import { joinAlternatives } from '../phraseAutomaton';
 import type { AnswerPhrases, ReplyPhrases } from '../phraseTables';
 import { MEDICINE, NUMBER, RELATIVE } from './vocabulary';
 
@@ -13,6 +14,18 @@ const ADVERBS = `[刚刚|刚才|刚|早|先前|(${NUMBER}|几)分钟[以|之]前
 const PREFIX = `[我]${TODAY}${ADVERBS}[[把][你说的]${THING}|[我的](这|那)(个|些|份)][我]${ADVERBS}`;
 const RESULT = '(好|妥|完|过|掉|下去|下|上|完成|完毕)';
 const PERFECTIVE = '(了|啦|咯|喽|啰|嘞)';
+const COMPLETED_ACTION = joinAlternatives([
+  `(吃|服用|服|喝|做|量|测|打|滴|点|擦|涂|抹|喷|吞|贴|练|洗|锻炼|运动|散步)${PERFECTIVE}[${THING}][${PERFECTIVE}]`,
+  `${VERB}${RESULT}[${THING}]${PERFECTIVE}[${THING}]`,
+  `${VERB}${THING}${PERFECTIVE}`,
+  `${VERB}(过|完)[${THING}][的]`,
+  `(已经|已|刚刚|刚|刚刚才|才刚|有)${VERB}[${RESULT}][${THING}][的]`,
+  `(完成|搞定|搞好|处理好)[${PERFECTIVE}][${THING}]`,
+  `([出]去[过](散[过]步|走[过]|遛弯|运动)|(散[完]步|遛弯)回来|走(完|过)[路]|遛(完|过)弯)${PERFECTIVE}`,
+  '(吃|服)了(一|两|三|四)(片|粒|颗)',
+  '(一|两|三|四)(片|粒|颗)都吃了',
+  `(吃|做)(过了|了|好了|完了)(的|呢)|用(过|了)${THING}[了]`,
+]);
 
 const DURATION = `(一下[下|子]|[一]会|一阵[子]|片刻|(${NUMBER}|几)[个](分钟|小时|钟头))`;
 const LATER = `([再](等|过|待|呆)[我]${DURATION}|${DURATION}[以|之]后|一会|等(等|下|一等)|稍(后|等|候)[${DURATION}]|(晚|迟)[一](点|些)[时候]|回头|(吃|看|忙)完…[以|之][后](再|就)|饭后[再]|马上|这就|现在就|立刻)`;
@@ -20,18 +33,11 @@ const DO_TASK = `[去|来]${VERB}[${THING}]`;
 
 export const replies: ReplyPhrases = {
   completion: [
-    `${PREFIX}(吃|服用|服|喝|做|量|测|打|滴|点|擦|涂|抹|喷|吞|贴|练|洗|锻炼|运动|散步)${PERFECTIVE}[${THING}][${PERFECTIVE}]`,
-    `${PREFIX}${VERB}${RESULT}[${THING}]${PERFECTIVE}[${THING}]`,
-    `${PREFIX}${VERB}${THING}${PERFECTIVE}`,
-    `${PREFIX}${VERB}(过|完)[${THING}][的]`,
-    `${PREFIX}(已经|已|刚刚|刚|刚刚才|才刚|有)${VERB}[${RESULT}][${THING}][的]`,
+    `${PREFIX}${COMPLETED_ACTION}`,
     `[我](刚才|今天(早上|上午|中午|下午)|(早|午|晚)(饭|餐)(时|的时候|后|前)|(${NUMBER}|几)分钟[以|之]前)${VERB}的[${THING}]`,
-    `${PREFIX}(完成|搞定|搞好|处理好)[${PERFECTIVE}][${THING}]`,
-    `${PREFIX}([出]去[过](散[过]步|走[过]|遛弯|运动)|(散[完]步|遛弯)回来|走(完|过)[路]|遛(完|过)弯)${PERFECTIVE}`,
     '[我](刚|刚刚|才)(散[完]步|遛[完]弯|锻炼[完])回来',
-    `${PREFIX}(吃|服)了(一|两|三|四)(片|粒|颗)`,
-    `${PREFIX}(一|两|三|四)(片|粒|颗)都吃了|该(吃|做)的都(吃|做)了`,
-    `${PREFIX}(吃|做)(过了|了|好了|完了)(的|呢)|${PREFIX}用(过|了)${THING}[了]|${QUALIFIER}${MEDICINE}[已经]用[过]了`,
+    '该(吃|做)的都(吃|做)了',
+    `${QUALIFIER}${MEDICINE}[已经]用[过]了`,
     '[我]现在[已经](吃|做)(完|好|过)了',
   ],
   affirmation: [
