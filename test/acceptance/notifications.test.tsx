@@ -16,7 +16,7 @@ beforeEach(async () => {
   phone = await startTestPhone(server, { account: openCircle.owner });
 });
 
-function waitForTodayTab(screen, circle) {
+function expectTodayTab(screen, circle) {
   return waitFor(() => {
     expect(selectCurrentCircle(phone.getState()).id).toBe(circle.id);
     expect(screen.getByLabelText('Today')).toBeSelected();
@@ -25,14 +25,14 @@ function waitForTodayTab(screen, circle) {
 
 it('a notification that launches the app opens its circle', async () => {
   phone.localNotifications.emitPress(otherCircle.id);
-  await waitForTodayTab(renderPhone(phone), otherCircle);
+  await expectTodayTab(renderPhone(phone), otherCircle);
 });
 
 it('a notification of the open circle selects the Today tab', async () => {
   const screen = renderPhone(phone);
   fireEvent.press(await screen.findByLabelText('Reminders'));
   act(() => phone.localNotifications.emitPress(openCircle.id));
-  await waitForTodayTab(screen, openCircle);
+  await expectTodayTab(screen, openCircle);
 });
 
 it('a notification of another circle asks before it discards an unsaved form', async () => {
@@ -42,5 +42,5 @@ it('a notification of another circle asks before it discards an unsaved form', a
   await fillField(screen, 'Title', 'Eye drops');
   act(() => phone.localNotifications.emitPress(otherCircle.id));
   await pressControl(screen, 'Discard');
-  await waitForTodayTab(screen, otherCircle);
+  await expectTodayTab(screen, otherCircle);
 });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@kinbell/domain';
 import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { selectAreNotificationsBlocked } from '../../apps/family/src/notifications/notificationSlice';
 import { createLogger } from '../../apps/server/src/logger';
 import { createSmtpMailer } from '../../apps/server/src/mail/mailer';
 import {
@@ -257,5 +258,29 @@ describe('the phone', () => {
     const memberPhone = await startTestPhone(app, { account: await addTestMember(app, circle) });
     expect(newPhone.localNotifications.permissionRequestCount).toBe(0);
     expect(memberPhone.localNotifications.permissionRequestCount).toBe(1);
+  });
+});
+
+describe('a denied notification permission', () => {
+  let phone;
+  const pollIsBlocked = () => expect.poll(() => selectAreNotificationsBlocked(phone.getState()));
+
+  beforeEach(async () => {
+    phone = await startTestPhone(app, {
+      account: circle.owner,
+      configureAdapters: ({ localNotifications }) => (localNotifications.isPermissionDenied = true),
+    });
+  });
+
+  it('is detected after the request', async () => {
+    await pollIsBlocked().toBe(true);
+  });
+
+  it('is cleared on return from the system settings', async () => {
+    await pollIsBlocked().toBe(true);
+    phone.foreground.setActive(false);
+    phone.localNotifications.isPermissionDenied = false;
+    phone.foreground.setActive(true);
+    await pollIsBlocked().toBe(false);
   });
 });

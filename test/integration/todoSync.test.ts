@@ -242,15 +242,27 @@ describe('with a tablet and two phones', () => {
     expect(firstItem).toMatchObject({ text: 'Oat milk', done: true });
     expect(newItems).toHaveLength(12);
   });
+});
 
-  it('keeps cached items and retries when the list request fails', async () => {
+describe('a failed list request', () => {
+  let tablet;
+  beforeEach(async () => {
+    tablet = await startTodoTablet(app, circle);
     tablet.setTodoFault('dropResponse', ['GET']);
     await renameInDatabase('Oat milk');
     await tablet.getServices().todos.refetchTodos();
+  });
+
+  it('is reported although the socket is connected', () => {
     expect(tablet.getServices().connection.socket.connected).toBe(true);
     expect(selectTodoFetchError(tablet.getState())).toBe('network');
-    expect(tablet.listTexts()).toEqual(['Milk']);
+  });
 
+  it('keeps the cached items', () => {
+    expect(tablet.listTexts()).toEqual(['Milk']);
+  });
+
+  it('is retried', async () => {
     tablet.setTodoFault(undefined);
     await runClock(app.clock, SECOND_MS);
     expect(await waitForConvergence(circle, [tablet])).toMatchObject([{ text: 'Oat milk' }]);

@@ -135,7 +135,7 @@ describe('avatars', () => {
   it.each([
     ['it is replaced', setTestAvatar],
     ['it is deleted', ({ agent }) => agent.delete('/accounts/me/avatar').expect(200)],
-    ['the account is deleted', deleteAccount],
+    ['the account is deleted', deleteTestAccount],
   ])('deletes the file when %s', async (_name, sendRequest) => {
     const avatarUrl = await setTestAvatar(member);
     await sendRequest(member);
