@@ -1,8 +1,9 @@
 import { formatLocalDate, formatTime, getLocalDate, type Locale } from '@kinbell/domain';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { accounts } from '../auth/authTables';
 import { circles, memberships } from '../circles/circleTables';
+import { matchMembership } from '../circles/memberships';
 import type { Database } from '../db/database';
 import { devices } from '../devices/deviceTables';
 import type { QueuedNotification } from './notificationTables';
@@ -34,7 +35,7 @@ export async function findRecipient(
     .innerJoin(accounts, eq(accounts.id, memberships.accountId))
     .innerJoin(circles, eq(circles.id, memberships.circleId))
     .leftJoin(devices, eq(devices.circleId, memberships.circleId))
-    .where(and(eq(memberships.circleId, circleId), eq(memberships.accountId, accountId)));
+    .where(matchMembership(circleId, accountId));
   return recipient;
 }
 

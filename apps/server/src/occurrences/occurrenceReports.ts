@@ -1,11 +1,10 @@
 import {
   findScheduledTime,
   generateOccurrences,
+  getMediaId,
   getMissedDeadline,
-  idSchema,
   isResolved,
   type Occurrence,
-  type Reminder,
   SECOND_MS,
   UNRESOLVED_STATES,
 } from '@kinbell/domain';
@@ -30,7 +29,7 @@ import { HttpError } from '../http/httpError';
 import { mediaFiles } from '../media/mediaTables';
 import { queueOccurrenceNotifications } from '../notifications/notificationQueue';
 import { notifiedOccurrences } from '../notifications/notificationTables';
-import { findReminder } from '../reminders/reminderQueries';
+import { getReminder } from '../reminders/reminderQueries';
 import { emitOccurrenceUpdate } from './emitOccurrenceUpdate';
 import { toMissedOccurrence } from './missedOccurrences';
 import { occurrences } from './occurrenceTables';
@@ -72,12 +71,12 @@ function applyMissedDeadline(report: Occurrence, nowMs: number): Occurrence {
 }
 
 async function requireVideo(db: Database, circleId: string, videoPath: string): Promise<void> {
-  const { data: id } = idSchema.safeParse(videoPath.replace('/media/', ''));
   const isCircleVideo = and(
+    eq(mediaFiles.id, getMediaId(videoPath)),
     eq(mediaFiles.circleId, circleId),
     like(mediaFiles.contentType, 'video/%')
   );
-  if (!id || (await db.$count(mediaFiles, and(eq(mediaFiles.id, id), isCircleVideo))) === 0) {
+  if ((await db.$count(mediaFiles, isCircleVideo)) === 0) {
     throw new HttpError('invalidInput', `videoPath: ${videoPath} is not a video of this circle`);
   }
 }
@@ -164,15 +163,6 @@ async function storeWithNotification(
   return { latest: occurrence, isChanged: true };
 }
 
-async function requireReminder(
-  db: Database,
-  { circleId, reminderId }: Occurrence
-): Promise<Reminder> {
-  const reminder = await findReminder(db, circleId, reminderId);
-  if (!reminder) throw new HttpError('notFound', `reminder ${reminderId} does not exist`);
-  return reminder;
-}
-
 /** An edit skips a done occurrence, so one made before the missed deadline applies on Undo. */
 async function isUndoneAfterCancellation(
   db: Database,
@@ -180,7 +170,7 @@ async function isUndoneAfterCancellation(
   report: Occurrence
 ): Promise<boolean> {
   if (stored.state !== 'done' || report.state === 'done') return false;
-  const reminder = await requireReminder(db, stored);
+  const reminder = await getReminder(db, stored.circleId, stored.reminderId);
   const isCancelled = findScheduledTime(stored, reminder) === undefined;
   return isCancelled && Date.parse(reminder.updatedAt) < getMissedDeadline(stored);
 }
@@ -188,7 +178,7 @@ async function isUndoneAfterCancellation(
 /** True if the reminder, as it is now, generates `occurrence`. */
 async function isScheduled(db: Database, occurrence: Occurrence): Promise<boolean> {
   const { timezone, dueAt } = occurrence;
-  const reminder = await requireReminder(db, occurrence);
+  const reminder = await getReminder(db, occurrence.circleId, occurrence.reminderId);
   if (reminder.deletedAt) return false;
   const window = { timezone, fromMs: Date.parse(dueAt), toMs: Date.parse(dueAt) + 1 };
   return generateOccurrences([reminder], window).some(({ id }) => id === occurrence.id);

@@ -1,6 +1,5 @@
-import { authenticateToken } from '../auth/principal';
 import type { ServerContext } from '../context';
-import { listRoomNames } from './rooms';
+import { hasCurrentRooms } from './hasCurrentRooms';
 import type { ServerSocket } from './socketServer';
 
 /** A database outage or a crashed process loses events and room changes of sockets that stay open. */
@@ -29,15 +28,4 @@ async function resyncSocket(context: ServerContext, socket: ServerSocket): Promi
   // A disconnected client repeats the handshake, which joins the right rooms, and then refetches.
   if (await hasCurrentRooms(context, socket)) socket.emit('sync:required');
   else socket.disconnect();
-}
-
-/** False also when the token of the handshake can no longer be verified. */
-async function hasCurrentRooms(context: ServerContext, socket: ServerSocket): Promise<boolean> {
-  const principal = await authenticateToken(context, socket.handshake.auth.token).catch(() => null);
-  if (!principal) return false;
-  const expectedRooms = [socket.id, ...listRoomNames(principal)];
-  return (
-    expectedRooms.length === socket.rooms.size &&
-    expectedRooms.every(room => socket.rooms.has(room))
-  );
 }

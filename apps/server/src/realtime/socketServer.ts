@@ -6,7 +6,7 @@ import { Server, type Socket } from 'socket.io';
 import { authenticateToken, type Principal } from '../auth/principal';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/httpError';
-import { recheckHandshake } from './recheckHandshake';
+import { hasCurrentRooms } from './hasCurrentRooms';
 import { listRoomNames } from './rooms';
 
 const MAX_MESSAGE_BYTES = 64 * 1024;
@@ -41,6 +41,9 @@ export function acceptSocketConnections(context: ServerContext): void {
     }
   });
   context.io.on('connection', socket => {
-    context.backgroundTasks.startTask(() => recheckHandshake(context, socket));
+    // Room changes and disconnects skip a socket that is still in its handshake.
+    context.backgroundTasks.startTask(async () => {
+      if (!(await hasCurrentRooms(context, socket))) socket.disconnect();
+    });
   });
 }

@@ -16,7 +16,7 @@ import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { refreshSchedule } from '../occurrences/schedule';
 import { getRoomName } from '../realtime/rooms';
-import { findReminder, listReminders } from './reminderQueries';
+import { findReminder, getReminder, listReminders } from './reminderQueries';
 import { reminders } from './reminderTables';
 
 /** Commits `writeReminder` together with its effect on occurrences, then emits the result. */
@@ -76,10 +76,8 @@ export function updateReminder(
   { version, ...changes }: ReminderUpdateInput
 ): Promise<Reminder> {
   return commitReminder(context, circleId, async (transaction, now) => {
-    const current = await findReminder(transaction, circleId, reminderId);
-    if (!current || current.deletedAt) {
-      throw new HttpError('notFound', `reminder ${reminderId} does not exist`);
-    }
+    const current = await getReminder(transaction, circleId, reminderId);
+    if (current.deletedAt) throw new HttpError('notFound', `reminder ${reminderId} was deleted`);
     if (version !== current.version) {
       throw new HttpError(
         'versionConflict',
@@ -97,8 +95,7 @@ export function deleteReminder(
   reminderId: string
 ): Promise<Reminder> {
   return commitReminder(context, circleId, async (transaction, now) => {
-    const current = await findReminder(transaction, circleId, reminderId);
-    if (!current) throw new HttpError('notFound', `reminder ${reminderId} does not exist`);
+    const current = await getReminder(transaction, circleId, reminderId);
     if (current.deletedAt) return current;
     return writeNextVersion(transaction, current, {
       active: false,

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import { devices } from '../devices/deviceTables';
+import { HttpError } from '../http/httpError';
 import { reminders } from './reminderTables';
 
 export function listReminders(db: Database, circleId: string): Promise<Reminder[]> {
@@ -40,5 +41,16 @@ export async function findReminder(
     .select()
     .from(reminders)
     .where(and(eq(reminders.circleId, circleId), eq(reminders.id, reminderId)));
+  return reminder;
+}
+
+/** Like `findReminder`, but throws a 404. */
+export async function getReminder(
+  db: Database,
+  circleId: string,
+  reminderId: string
+): Promise<Reminder> {
+  const reminder = await findReminder(db, circleId, reminderId);
+  if (!reminder) throw new HttpError('notFound', `reminder ${reminderId} does not exist`);
   return reminder;
 }

@@ -5,6 +5,7 @@ import { Router } from 'express';
 import { authorizeCircleRequest } from '../auth/authorization';
 import { lockCircle } from '../circles/circleQueries';
 import { memberships } from '../circles/circleTables';
+import { matchMembership } from '../circles/memberships';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
@@ -24,7 +25,7 @@ async function saveRoutine(transaction: Database, routine: Routine): Promise<voi
     );
   }
   if (contactId) {
-    const isContact = and(eq(memberships.circleId, circleId), eq(memberships.accountId, contactId));
+    const isContact = matchMembership(circleId, contactId);
     if ((await transaction.$count(memberships, isContact)) === 0) {
       throw new HttpError('invalidInput', `contactId: account ${contactId} is not a circle member`);
     }

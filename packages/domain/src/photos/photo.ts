@@ -28,12 +28,17 @@ function isMediaPath(path: string): boolean {
   return path.startsWith(MEDIA_PATH_PREFIX) && idSchema.safeParse(getMediaId(path)).success;
 }
 
+export const mediaPathSchema = z
+  .string()
+  .toLowerCase()
+  .refine(isMediaPath, 'must be a path that POST /media returned');
+
 export const photoCaptionSchema = z.object({
   caption: createNullableTextSchema(MAX_CAPTION_LENGTH).default(null),
 });
 
 export const photoCreationSchema = photoCaptionSchema.extend({
-  path: z.string().toLowerCase().refine(isMediaPath, 'must be a path that POST /media returned'),
+  path: mediaPathSchema,
 });
 export type PhotoCreationInput = z.output<typeof photoCreationSchema>;
 

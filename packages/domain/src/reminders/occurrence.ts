@@ -10,6 +10,7 @@ import {
   timezoneSchema,
   versionSchema,
 } from '../api/fields';
+import { mediaPathSchema } from '../photos/photo';
 import { MINUTE_MS } from '../time/durations';
 import { MAX_REMINDER_NOTE_LENGTH, MAX_REMINDER_TITLE_LENGTH } from './reminder';
 
@@ -49,10 +50,7 @@ export const occurrenceSchema = z
     isAwaitingVideo: z.boolean(),
     confirmedBy: confirmationMethodSchema.nullable(),
     confirmedAt: instantSchema.nullable(),
-    videoPath: z
-      .string()
-      .regex(/^\/media(\/\w[\w.-]*)+$/, 'must be a path that POST /media returned')
-      .nullable(),
+    videoPath: mediaPathSchema.nullable(),
     /** A video was required, but the camera was unavailable. */
     isVideoFallback: z.boolean(),
     missedReason: missedReasonSchema.nullable(),

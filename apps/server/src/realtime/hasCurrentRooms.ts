@@ -6,22 +6,18 @@ import { HttpError } from '../http/httpError';
 import { listRoomNames } from './rooms';
 import type { ServerSocket } from './socketServer';
 
-/**
- * Room changes and disconnects skip a socket that is still in its handshake. This disconnects a
- * newly connected `socket` whose access changed meanwhile; its client then repeats the handshake.
- */
-export async function recheckHandshake(
+/** True when the handshake's token is still valid and grants exactly the rooms of `socket`. */
+export async function hasCurrentRooms(
   context: ServerContext,
   socket: ServerSocket
-): Promise<void> {
+): Promise<boolean> {
   try {
     const principal = await authenticateToken(context, socket.handshake.auth.token);
-    const joinedRooms = new Set(listRoomNames(socket.data.principal));
-    if (isDeepStrictEqual(joinedRooms, new Set(listRoomNames(principal)))) return;
+    return isDeepStrictEqual(socket.rooms, new Set([socket.id, ...listRoomNames(principal)]));
   } catch (error) {
     if (!(error instanceof HttpError)) {
       context.logger.warn({ err: error }, 'Socket access check failed');
     }
+    return false;
   }
-  socket.disconnect();
 }
