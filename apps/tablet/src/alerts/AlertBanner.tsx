@@ -1,18 +1,11 @@
 import type { Occurrence } from '@kinbell/domain';
-import {
-  AppText,
-  Button,
-  Card,
-  commonMessages,
-  useLocale,
-  useMessages,
-  useTheme,
-} from '@kinbell/ui';
+import { AppText, Button, Card, useLocale, useMessages, useTheme } from '@kinbell/ui';
 import Check from 'lucide-react-native/icons/check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { PagedScrollView } from '../layout/PagedScrollView';
+import { countColumns } from '../layout/textFit';
 import { PRIMARY_ACTION_HEIGHT, useLayout } from '../layout/useLayout';
 import { alertMessages } from '../locales/alertMessages';
 import { selectRingingOccurrences } from '../reminders/scheduleSlice';
@@ -20,7 +13,12 @@ import { useServices, useTabletSelector } from '../state/hooks';
 import { type Receipt, selectReceipt } from './alertSlice';
 import { getReceiptText } from './alertSpeech';
 import { SnoozeButton } from './SnoozeButton';
+import { UndoButton } from './UndoButton';
 import { useTapGuard } from './useTapGuard';
+
+const MAX_COLUMN_COUNT_WITH_BUTTON_ROW = 50;
+/** The height of Later above Done. */
+const MAX_TEXT_HEIGHT = 226;
 
 /** The alert's form during a call. Renders nothing while no alert is open. */
 export function AlertBanner(): ReactElement | null {
@@ -29,7 +27,7 @@ export function AlertBanner(): ReactElement | null {
   const [occurrence] = useTabletSelector(selectRingingOccurrences);
   if (receipt ? receipt.status === 'saving' : !occurrence) return null;
   return (
-    <Card role="alert" style={[styles.banner, { padding: metrics.gap }]}>
+    <Card role="alert" style={{ padding: metrics.gap }}>
       {receipt ? <ReceiptContent receipt={receipt} /> : <RingingContent occurrence={occurrence!} />}
     </Card>
   );
@@ -41,58 +39,44 @@ function RingingContent({ occurrence }: { occurrence: Occurrence }): ReactElemen
   const { metrics } = useTheme();
   const { isPortrait } = useLayout();
   const isGuarded = useTapGuard(occurrence.id);
+  const { id, title, note } = occurrence;
+  const isTextLong = countColumns(title + (note ?? '')) > MAX_COLUMN_COUNT_WITH_BUTTON_ROW;
   return (
-    <>
-      <AppText variant="label">{occurrence.title}</AppText>
-      <View style={[!isPortrait && styles.row, { gap: metrics.gap }]}>
-        <ScrollView
-          key={occurrence.id}
-          persistentScrollbar
-          style={[styles.note, !isPortrait && styles.text]}
-        >
-          {occurrence.note && <AppText variant="caption">{occurrence.note}</AppText>}
-        </ScrollView>
-        <View style={[styles.row, { gap: metrics.gap }]}>
-          <SnoozeButton occurrence={occurrence} isDisabled={isGuarded} />
-          <Button
-            icon={Check}
-            label={t('done')}
-            isDisabled={isGuarded}
-            onPress={() => alerts.confirmAlert(occurrence.id, 'tap')}
-            style={styles.doneButton}
-          />
-        </View>
+    <View style={[!isPortrait && styles.row, { gap: metrics.gap }]}>
+      <PagedScrollView key={id} style={[styles.details, !isPortrait && styles.fill]}>
+        <AppText variant="label">{title}</AppText>
+        {note ? <AppText variant="caption">{note}</AppText> : null}
+      </PagedScrollView>
+      <View style={[(isPortrait || !isTextLong) && styles.row, { gap: metrics.gap }]}>
+        <SnoozeButton occurrence={occurrence} isDisabled={isGuarded} />
+        <Button
+          icon={Check}
+          label={t('done')}
+          isDisabled={isGuarded}
+          onPress={() => alerts.confirmAlert(id, 'tap')}
+          style={[styles.doneButton, isPortrait && styles.fill]}
+        />
       </View>
-    </>
+    </View>
   );
 }
 
 function ReceiptContent({ receipt }: { receipt: Receipt }): ReactElement {
-  const { alerts } = useServices();
   const locale = useLocale();
-  const t = useMessages(commonMessages);
   const { metrics } = useTheme();
+  const { isPortrait } = useLayout();
   const isGuarded = useTapGuard(receipt.previous.id);
   return (
-    <View style={[styles.row, { gap: metrics.gap }]}>
-      {receipt.kind !== 'snooze' && (
-        <Button
-          variant="outlined"
-          icon={Undo2}
-          label={t('undo')}
-          isDisabled={isGuarded}
-          onPress={alerts.undoReceipt}
-        />
-      )}
-      <AppText style={styles.text}>{getReceiptText(receipt, locale)}</AppText>
+    <View style={[!isPortrait && styles.row, { gap: metrics.gap }]}>
+      <UndoButton receipt={receipt} isDisabled={isGuarded} />
+      <AppText style={!isPortrait && styles.fill}>{getReceiptText(receipt, locale)}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: 8 },
   row: { alignItems: 'center', flexDirection: 'row' },
-  note: { maxHeight: PRIMARY_ACTION_HEIGHT },
-  text: { flex: 1 },
-  doneButton: { flexGrow: 1, minHeight: PRIMARY_ACTION_HEIGHT },
+  details: { maxHeight: MAX_TEXT_HEIGHT },
+  fill: { flex: 1 },
+  doneButton: { minHeight: PRIMARY_ACTION_HEIGHT },
 });

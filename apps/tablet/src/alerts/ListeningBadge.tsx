@@ -3,12 +3,17 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { alertMessages } from '../locales/alertMessages';
 import { useTabletSelector } from '../state/hooks';
 import type { TabletState } from '../state/store';
 import { selectCaption, selectHasRecognitionFailed, selectVoiceStatus } from '../voice/voiceSlice';
 import { selectAlertPrompt, selectAlertQuestion, selectIsAskingForVideo } from './alertSpeech';
+
+interface ListeningBadgeProps {
+  style: StyleProp<ViewStyle>;
+}
 
 /** The alert already shows a prompt's title and note, so its caption is the question. */
 function selectAlertCaption(state: TabletState): string {
@@ -18,7 +23,7 @@ function selectAlertCaption(state: TabletState): string {
 }
 
 /** Captions what the alert is saying, or tells whether it can hear a reply. */
-export function ListeningBadge(): ReactElement {
+export function ListeningBadge({ style }: ListeningBadgeProps): ReactElement {
   const t = useMessages(alertMessages);
   const status = useTabletSelector(selectVoiceStatus);
   const caption = useTabletSelector(selectAlertCaption);
@@ -27,8 +32,9 @@ export function ListeningBadge(): ReactElement {
 
   if (status !== 'speaking' && !isAskingForVideo) {
     if (hasRecognitionFailed)
-      return <Badge tone="warning" icon={MicOff} label={t('recognitionFailed')} />;
-    if (status === 'listening') return <Badge tone="primary" icon={Mic} label={t('listening')} />;
+      return <Badge tone="warning" icon={MicOff} label={t('recognitionFailed')} style={style} />;
+    if (status === 'listening')
+      return <Badge tone="primary" icon={Mic} label={t('listening')} style={style} />;
   }
-  return <Badge tone="primary" icon={Volume2} label={caption} />;
+  return <Badge tone="primary" icon={Volume2} label={caption} numberOfLines={2} style={style} />;
 }

@@ -15,7 +15,7 @@ export function TalkButton(): ReactElement {
     <Button
       icon={Mic}
       label={t('talk')}
-      textVariant="heading"
+      textVariant={isCompact ? 'label' : 'heading'}
       onPress={conversation.openConversation}
       style={!isCompact && styles.large}
     />

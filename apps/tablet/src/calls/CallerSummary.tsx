@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectIsAlertOpen } from '../alerts/alertController';
+import { chooseTextVariant } from '../layout/textFit';
 import { useLayout } from '../layout/useLayout';
 import { useTabletSelector } from '../state/hooks';
 import { CallerPhoto } from './CallerPhoto';
@@ -23,6 +24,7 @@ export function CallerSummary({ call, message }: CallerSummaryProps): ReactEleme
   const { isPortrait } = useLayout();
   const { member, name } = useCaller(call);
   const hasBanner = useTabletSelector(selectIsAlertOpen);
+  const nameVariant = chooseTextVariant(name, { display: 24, title: 40, heading: 80 });
   return (
     <View style={[styles.summary, !isPortrait && styles.row, { gap: metrics.padding * 1.5 }]}>
       {member && (
@@ -31,8 +33,8 @@ export function CallerSummary({ call, message }: CallerSummaryProps): ReactEleme
       <View aria-live="polite" style={styles.text}>
         <AppText
           role="heading"
-          variant={hasBanner ? 'heading' : 'display'}
-          numberOfLines={hasBanner && !isPortrait ? 1 : 3}
+          variant={hasBanner ? 'heading' : nameVariant}
+          numberOfLines={hasBanner ? 1 : 3}
           isCentered={isPortrait}
         >
           {name}

@@ -1,6 +1,6 @@
 import { AppText, Card, useTheme } from '@kinbell/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLayout } from '../layout/useLayout';
 
@@ -9,6 +9,7 @@ export const BOARD_TILE_GAP = 8;
 interface BoardTileProps {
   /** Null leaves the position empty. */
   label: string | null;
+  size: number;
   isEnabled: boolean;
   onPress(): void;
 }
@@ -17,10 +18,9 @@ export function useBoardTileSize(): number {
   return useLayout().isCompact ? 104 : 140;
 }
 
-export function BoardTile({ label, isEnabled, onPress }: BoardTileProps): ReactElement {
+export function BoardTile({ label, size, isEnabled, onPress }: BoardTileProps): ReactElement {
   const { colors } = useTheme();
-  const size = useBoardTileSize();
-  if (label === null) return <View style={{ height: size, width: size }} />;
+  if (label === null) return <Card style={[styles.emptyTile, { height: size, width: size }]} />;
   const backgroundColor = isEnabled ? colors.primary : colors.primaryContainer;
   return (
     <Card
@@ -36,5 +36,6 @@ export function BoardTile({ label, isEnabled, onPress }: BoardTileProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  emptyTile: { backgroundColor: 'transparent', borderStyle: 'dashed', borderWidth: 2 },
   tile: { alignItems: 'center', justifyContent: 'center', padding: 0 },
 });

@@ -46,21 +46,18 @@ export function HomeHeader(): ReactElement {
   const { hour } = DateTime.fromMillis(nowMs, { zone: timezone });
 
   return (
-    <>
-      <View style={[styles.row, { gap: metrics.gap }]}>
-        <View style={styles.greeting}>
-          <AppText role="heading" variant="heading" numberOfLines={isPortrait ? 2 : 1}>
-            {t(getGreetingKey(hour), { name })}
-          </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={isPortrait ? 2 : 1}>
-            {capitalizeText(formatLocalDate(getLocalDate(nowMs, timezone), locale))}
-          </AppText>
-        </View>
-        {!isPortrait && <FinishSetupButton />}
-        <ClockButton time={formatTime(nowMs, timezone, locale)} />
+    <View style={[styles.row, { gap: metrics.gap }]}>
+      <View style={styles.greeting}>
+        <AppText role="heading" variant="heading" numberOfLines={isPortrait ? 2 : 1}>
+          {t(getGreetingKey(hour), { name })}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={isPortrait ? 2 : 1}>
+          {capitalizeText(formatLocalDate(getLocalDate(nowMs, timezone), locale))}
+        </AppText>
       </View>
-      {isPortrait && <FinishSetupButton />}
-    </>
+      {!isPortrait && <FinishSetupButton />}
+      <ClockButton time={formatTime(nowMs, timezone, locale)} />
+    </View>
   );
 }
 
@@ -80,7 +77,8 @@ function ClockButton({ time }: { time: string }): ReactElement {
       onLongPress={openSettings}
       style={({ pressed }) => [
         styles.clock,
-        { minHeight: metrics.touchTarget, opacity: pressed ? PRESSED_OPACITY : 1 },
+        { minHeight: metrics.touchTarget, minWidth: metrics.touchTarget },
+        pressed && styles.pressed,
       ]}
     >
       <AppText variant="title">{time}</AppText>
@@ -92,5 +90,6 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
   greeting: { flex: 1 },
   // The negative margin keeps the touch target from making the header taller.
-  clock: { justifyContent: 'center', marginVertical: -8 },
+  clock: { alignItems: 'flex-end', justifyContent: 'center', marginVertical: -8 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -14,16 +14,17 @@ interface HomeTileProps {
 export function HomeTile({ icon: Icon, label, onPress }: HomeTileProps): ReactElement {
   const { colors, metrics } = useTheme();
   const { isCompact, isPortrait } = useLayout();
-  // On a small screen a tile takes the width of its label, so that no word breaks.
-  const landscapeBasis = isCompact ? 'auto' : 0;
+  // Tiles are equally wide until a label exceeds `minWidth`, which widens its tile.
+  const labelStyle = { minWidth: isCompact ? 140 : 180 };
   const layoutStyle = {
-    flexBasis: isPortrait ? '30%' : landscapeBasis,
+    flexBasis: isPortrait ? '30%' : 'auto',
+    paddingHorizontal: 4,
     paddingVertical: metrics.gap,
   } as const;
   return (
     <Card aria-label={label} onPress={onPress} style={[styles.tile, layoutStyle]}>
       <Icon color={colors.primary} size={metrics.iconSize * 1.25} />
-      <AppText isBold isCentered>
+      <AppText isBold isCentered style={labelStyle}>
         {label}
       </AppText>
     </Card>
@@ -31,5 +32,5 @@ export function HomeTile({ icon: Icon, label, onPress }: HomeTileProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', flexGrow: 1, gap: 4, paddingHorizontal: 4 },
+  tile: { alignItems: 'center', flexGrow: 1, gap: 4 },
 });

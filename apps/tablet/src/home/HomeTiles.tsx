@@ -7,7 +7,6 @@ import { MediaTile } from '../media/MediaTile';
 import { PhotosTile } from '../photos/PhotosTile';
 import { TodoTile } from '../todos/TodoTile';
 
-/** In order: Photos, Videos, Music, Games, To-do. */
 export function HomeTiles(): ReactElement {
   const { metrics } = useTheme();
   return (
@@ -16,7 +15,6 @@ export function HomeTiles(): ReactElement {
       <MediaTile kind="video" />
       <MediaTile kind="music" />
       <GamesTile />
-
       <TodoTile />
     </View>
   );

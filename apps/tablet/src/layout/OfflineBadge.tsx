@@ -6,9 +6,15 @@ import type { ReactElement } from 'react';
 import { homeMessages } from '../locales/homeMessages';
 import { useTabletSelector } from '../state/hooks';
 
+interface OfflineBadgeProps {
+  /** Replaces the default text, which is about reminders. */
+  label?: string;
+}
+
 /** Renders nothing while the tablet is online. */
-export function OfflineBadge(): ReactElement | null {
+export function OfflineBadge({ label }: OfflineBadgeProps): ReactElement | null {
   const t = useMessages(homeMessages);
   const isOffline = useTabletSelector(selectIsOffline);
-  return isOffline ? <Badge tone="warning" icon={WifiOff} label={t('offline')} /> : null;
+  if (!isOffline) return null;
+  return <Badge tone="warning" icon={WifiOff} label={label ?? t('offline')} />;
 }

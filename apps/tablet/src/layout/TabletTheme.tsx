@@ -3,6 +3,7 @@ import {
   COMPACT_TABLET_METRICS,
   createTheme,
   type Metrics,
+  PORTRAIT_TABLET_METRICS,
   TABLET_METRICS,
   ThemeContext,
   useClockValue,
@@ -37,14 +38,15 @@ export function TabletTheme({
   textSize,
   children,
 }: TabletThemeProps): ReactElement {
-  const { isCompact } = useLayout();
+  const { isCompact, isPortrait } = useLayout();
   const isNight = useClockValue(clock, MINUTE_MS, nowMs => {
     const { hour } = DateTime.fromMillis(nowMs, { zone: timezone });
     return hour >= NIGHT_START_HOUR || hour < NIGHT_END_HOUR;
   });
   const theme = useMemo(() => {
-    const metrics = isCompact ? COMPACT_TABLET_METRICS : TABLET_METRICS;
+    const regularMetrics = isPortrait ? PORTRAIT_TABLET_METRICS : TABLET_METRICS;
+    const metrics = isCompact ? COMPACT_TABLET_METRICS : regularMetrics;
     return createTheme(isNight, scaleFontSizes(metrics, TEXT_SCALES[textSize]));
-  }, [isCompact, isNight, textSize]);
+  }, [isCompact, isNight, isPortrait, textSize]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -5,11 +5,12 @@ export const PRIMARY_ACTION_HEIGHT = 126;
 
 export interface Layout {
   isPortrait: boolean;
-  /** True on a 7 or 8 inch tablet. */
+  /** True below 1200×740 dp, as on a 7 or 8 inch tablet. */
   isCompact: boolean;
 }
 
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
-  return { isPortrait: height > width, isCompact: Math.min(width, height) < 700 };
+  const isCompact = Math.max(width, height) < 1200 || Math.min(width, height) < 740;
+  return { isPortrait: height > width, isCompact };
 }

@@ -4,7 +4,7 @@ export const pairingMessages = defineMessages({
   en: {
     title: 'Welcome to Kinbell',
     instruction:
-      "On a family member's phone, open Kinbell Family, choose Add tablet and enter this code.",
+      "On a family member's phone, open Kinbell Family, choose “Add tablet” and enter this code.",
     renewal: 'The code changes every 15 minutes.',
     offlineTitle: "Can't get a code",
     offlineHint: 'Connect this tablet to Wi-Fi. The code will appear by itself.',
@@ -13,7 +13,7 @@ export const pairingMessages = defineMessages({
   es: {
     title: 'Hola, soy Kinbell',
     instruction:
-      'En el teléfono de un familiar, abra Kinbell Family, elija Añadir tableta y escriba este código.',
+      'En el teléfono de un familiar, abra Kinbell Family, elija «Añadir tableta» y escriba este código.',
     renewal: 'El código cambia cada 15 minutos.',
     offlineTitle: 'No se puede obtener un código',
     offlineHint: 'Conecte esta tableta al wifi. El código aparecerá solo.',

@@ -24,17 +24,17 @@ export const SCRAMBLE_WORDS: Record<Locale, Record<Difficulty, Record<string, st
   es: {
     easy: {
       'un animal': 'GATO PATO VACA RANA LOBO TORO MONO',
-      'de comer o beber': 'SOPA PERA MIEL AGUA FLAN HIGO NUEZ',
+      'algo de comer o beber': 'SOPA PERA MIEL AGUA FLAN HIGO NUEZ',
       'algo de la casa': 'MESA CAMA VASO TAZA OLLA VELA BAÑO',
     },
     medium: {
       'un animal': 'CONEJO OVEJA TIGRE PALOMA CABRA ABEJA PERRO',
-      'de comer o beber': 'QUESO LECHE TOMATE ARROZ HUEVO CEREZA FRESA',
+      'algo de comer o beber': 'QUESO LECHE TOMATE ARROZ HUEVO CEREZA FRESA',
       'algo del paisaje': 'PLAYA BOSQUE PUENTE CAMINO NIEVE CIELO VALLE',
     },
     hard: {
       'un animal': 'ELEFANTE MARIPOSA TORTUGA CABALLO BALLENA ARDILLA GALLINA',
-      'de comer o beber': 'NARANJA LIMONADA CALABAZA TORTILLA MANZANA GALLETA CEBOLLA',
+      'algo de comer o beber': 'NARANJA LIMONADA CALABAZA TORTILLA MANZANA GALLETA CEBOLLA',
       'algo de la casa': 'VENTANA ALMOHADA PARAGUAS CUCHARA CORTINA ESCALERA ALFOMBRA',
     },
   },

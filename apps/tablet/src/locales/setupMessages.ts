@@ -33,7 +33,7 @@ export const setupMessages = defineMessages({
     testReplyFailed: "I didn't hear “done”. Check the microphone and offline listening above.",
   },
   es: {
-    title: 'Preparar la tableta',
+    title: 'Configurar la tableta',
     finishSetup: 'Configurar',
     ready: 'Listo',
     notReady: 'Falta',

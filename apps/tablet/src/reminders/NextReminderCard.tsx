@@ -10,10 +10,11 @@ import {
 import { AppText, Card, useClockValue, useLocale, useMessages, useTheme } from '@kinbell/ui';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectTimezone } from '../device/deviceSlice';
 import { OfflineBadge } from '../layout/OfflineBadge';
+import { chooseTextVariant } from '../layout/textFit';
 import { useLayout } from '../layout/useLayout';
 import { homeMessages } from '../locales/homeMessages';
 import { useTabletNavigation } from '../navigation/routes';
@@ -21,19 +22,16 @@ import { useCore, useTabletSelector } from '../state/hooks';
 import { Countdown } from './Countdown';
 import { selectNextOccurrence, selectReminders } from './scheduleSlice';
 
-interface NextReminderCardProps {
-  style: StyleProp<ViewStyle>;
-}
-
-export function NextReminderCard({ style }: NextReminderCardProps): ReactElement {
+export function NextReminderCard(): ReactElement {
   const navigation = useTabletNavigation();
+  const { isPortrait } = useLayout();
   const t = useMessages(homeMessages);
   const occurrence = useTabletSelector(selectNextOccurrence);
   return (
     <Card
       accessibilityHint={t('openToday')}
       onPress={() => navigation.navigate('Today')}
-      style={[styles.card, style]}
+      style={[styles.card, !isPortrait && { flex: 1, paddingVertical: 0 }]}
     >
       {occurrence ? <NextOccurrence occurrence={occurrence} /> : <EmptySchedule />}
       <OfflineBadge />
@@ -55,6 +53,8 @@ function NextOccurrence({ occurrence }: { occurrence: Occurrence }): ReactElemen
   const ringDate = getLocalDate(ringMs, timezone);
   const time = formatTime(ringMs, timezone, locale);
   const weekday = formatLocalDate(ringDate, locale, { weekday: 'long' });
+  // The offline badge takes the height of the title's last lines.
+  const maxLineCount = isOffline ? 2 : 4;
 
   return (
     <>
@@ -67,8 +67,8 @@ function NextOccurrence({ occurrence }: { occurrence: Occurrence }): ReactElemen
         </AppText>
       </View>
       <AppText
-        variant={occurrence.title.length > 20 ? 'heading' : 'title'}
-        numberOfLines={isOffline ? 2 : 3}
+        variant={chooseTextVariant(occurrence.title, { title: 20, heading: 40 })}
+        numberOfLines={maxLineCount}
       >
         {occurrence.title}
       </AppText>
@@ -92,8 +92,8 @@ function EmptySchedule(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, justifyContent: 'center', paddingVertical: 4 },
+  card: { gap: 4, justifyContent: 'center' },
   labelRow: { alignItems: 'center', flexDirection: 'row', gap: 12 },
   label: { flex: 1 },
-  largeCountdown: { fontSize: 112, lineHeight: 132 },
+  largeCountdown: { fontSize: 112, lineHeight: 124 },
 });

@@ -1,22 +1,13 @@
 import { canConfirm, formatTime, type Occurrence, SECOND_MS } from '@kinbell/domain';
-import {
-  AppText,
-  Badge,
-  Button,
-  Card,
-  useClockValue,
-  useLocale,
-  useMessages,
-  useTheme,
-} from '@kinbell/ui';
+import { AppText, Badge, Button, useClockValue, useLocale, useMessages } from '@kinbell/ui';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { selectTimezone } from '../device/deviceSlice';
-import { useLayout } from '../layout/useLayout';
+import { StatusCard } from '../layout/StatusCard';
+import { chooseTextVariant } from '../layout/textFit';
 import { todayMessages } from '../locales/todayMessages';
 import { useServices, useTabletSelector } from '../state/hooks';
 
@@ -27,57 +18,45 @@ interface TodayRowProps {
 
 export function TodayRow({ occurrence, isDisabled }: TodayRowProps): ReactElement {
   const { alerts, clock } = useServices();
-  const { metrics } = useTheme();
-  const { isPortrait } = useLayout();
   const locale = useLocale();
   const t = useMessages(todayMessages);
   const timezone = useTabletSelector(selectTimezone);
   const isConfirmable = useClockValue(clock, SECOND_MS, nowMs => canConfirm(occurrence, nowMs));
   const { id, title, state, dueAt, confirmedAt, snoozedUntil } = occurrence;
 
+  function renderStatus(): ReactElement | null {
+    if (confirmedAt) {
+      const time = formatTime(confirmedAt, timezone, locale);
+      return <Badge tone="primary" icon={Check} label={t('doneAt', { time })} />;
+    }
+    if (state === 'snoozed' && snoozedUntil) {
+      const time = formatTime(snoozedUntil, timezone, locale);
+      return <Badge tone="warning" icon={Clock} label={t('ringsAgainAt', { time })} />;
+    }
+    if (state === 'missed') {
+      return <Badge tone="danger" icon={CircleAlert} label={t('notConfirmed')} />;
+    }
+    return state === 'pending' ? <Badge tone="warning" icon={Clock} label={t('upcoming')} /> : null;
+  }
+
   return (
-    <Card style={[!isPortrait && styles.row, { gap: metrics.gap, paddingVertical: metrics.gap }]}>
-      <View style={[styles.details, !isPortrait && styles.fill]}>
-        <View style={styles.statusRow}>
-          <AppText color="textMuted">{formatTime(dueAt, timezone, locale)}</AppText>
-          {confirmedAt && (
-            <Badge
-              tone="primary"
-              icon={Check}
-              label={t('doneAt', { time: formatTime(confirmedAt, timezone, locale) })}
-            />
-          )}
-          {state === 'missed' && (
-            <Badge tone="danger" icon={CircleAlert} label={t('notConfirmed')} />
-          )}
-          {state === 'snoozed' && snoozedUntil && (
-            <Badge
-              tone="warning"
-              icon={Clock}
-              label={t('ringsAgainAt', { time: formatTime(snoozedUntil, timezone, locale) })}
-            />
-          )}
-          {state === 'pending' && <Badge tone="warning" icon={Clock} label={t('upcoming')} />}
-        </View>
-        <AppText variant="heading">{title}</AppText>
-      </View>
-      {isConfirmable && (
-        <Button
-          variant="outlined"
-          icon={Check}
-          label={t('alreadyDone')}
-          accessibilityLabel={`${t('alreadyDone')}: ${title}`}
-          isDisabled={isDisabled}
-          onPress={() => alerts.confirmAlert(id, 'tap')}
-        />
-      )}
-    </Card>
+    <StatusCard
+      header={<AppText color="textMuted">{formatTime(dueAt, timezone, locale)}</AppText>}
+      status={renderStatus()}
+      action={
+        isConfirmable && (
+          <Button
+            variant="outlined"
+            icon={Check}
+            label={t('alreadyDone')}
+            accessibilityLabel={`${t('alreadyDone')}: ${title}`}
+            isDisabled={isDisabled}
+            onPress={() => alerts.confirmAlert(id, 'tap')}
+          />
+        )
+      }
+    >
+      <AppText variant={chooseTextVariant(title, { heading: 40 })}>{title}</AppText>
+    </StatusCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row' },
-  details: { gap: 4 },
-  fill: { flex: 1 },
-  statusRow: { alignItems: 'center', columnGap: 20, flexDirection: 'row', flexWrap: 'wrap' },
-});

@@ -5,22 +5,18 @@ import Check from 'lucide-react-native/icons/check';
 import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AlertDetails } from '../alerts/AlertDetails';
 import { selectBatchSize, selectIsCameraUnavailable } from '../alerts/alertSlice';
-import { ListeningBadge } from '../alerts/ListeningBadge';
 import { SnoozeButton } from '../alerts/SnoozeButton';
 import { useTapGuard } from '../alerts/useTapGuard';
 import { selectTimezone } from '../device/deviceSlice';
-import { Face } from '../face/Face';
 import { Screen } from '../layout/Screen';
 import { PRIMARY_ACTION_HEIGHT, useLayout } from '../layout/useLayout';
 import { alertMessages } from '../locales/alertMessages';
 import { selectRingingOccurrences } from '../reminders/scheduleSlice';
 import { useServices, useTabletSelector } from '../state/hooks';
-import { selectVoiceStatus } from '../voice/voiceSlice';
-
-const MAX_DISPLAY_TITLE_LENGTH = 20;
 
 interface AlertScreenProps {
   occurrence: Occurrence;
@@ -33,12 +29,11 @@ export function AlertScreen({ occurrence }: AlertScreenProps): ReactElement {
   const locale = useLocale();
   const t = useMessages(alertMessages);
   const timezone = useTabletSelector(selectTimezone);
-  const voiceStatus = useTabletSelector(selectVoiceStatus);
   const isCameraUnavailable = useTabletSelector(selectIsCameraUnavailable);
   const batchSize = useTabletSelector(selectBatchSize);
   const position = batchSize - useTabletSelector(selectRingingOccurrences).length + 1;
   const isGuarded = useTapGuard(occurrence.id);
-  const { id, title, note, dueAt } = occurrence;
+  const { id, dueAt } = occurrence;
 
   return (
     <Screen>
@@ -52,30 +47,7 @@ export function AlertScreen({ occurrence }: AlertScreenProps): ReactElement {
         )}
       </View>
 
-      <View
-        style={[
-          styles.fill,
-          { flexDirection: isPortrait ? 'column' : 'row', gap: metrics.padding },
-        ]}
-      >
-        <Face expression={voiceStatus} style={styles.fill} />
-        <View style={[styles.details, { gap: metrics.gap }]}>
-          <ScrollView persistentScrollbar style={styles.text}>
-            <AppText
-              role="alert"
-              variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
-            >
-              {title}
-            </AppText>
-            {note && (
-              <AppText variant="heading" isBold={false}>
-                {note}
-              </AppText>
-            )}
-          </ScrollView>
-          <ListeningBadge />
-        </View>
-      </View>
+      <AlertDetails occurrence={occurrence} />
 
       <Button
         icon={Check}
@@ -86,19 +58,23 @@ export function AlertScreen({ occurrence }: AlertScreenProps): ReactElement {
         style={{ minHeight: isCompact ? PRIMARY_ACTION_HEIGHT : 148 }}
       />
       <View style={{ flexDirection: isPortrait ? 'column' : 'row', gap: metrics.gap }}>
-        <View style={[styles.secondaryAction, !isPortrait && styles.fill]}>
-          {isCameraUnavailable ? (
-            <Badge tone="warning" icon={VideoOff} label={t('cameraUnavailable')} />
-          ) : (
-            <Button
-              variant="outlined"
-              icon={Video}
-              label={t('recordVideo')}
-              isDisabled={isGuarded}
-              onPress={() => alerts.openRecorder(id)}
-            />
-          )}
-        </View>
+        {isCameraUnavailable ? (
+          <Badge
+            tone="warning"
+            icon={VideoOff}
+            label={t('cameraUnavailable')}
+            style={!isPortrait && styles.cameraBadge}
+          />
+        ) : (
+          <Button
+            variant="outlined"
+            icon={Video}
+            label={t('recordVideo')}
+            isDisabled={isGuarded}
+            onPress={() => alerts.openRecorder(id)}
+            style={!isPortrait && styles.fill}
+          />
+        )}
         <SnoozeButton
           occurrence={occurrence}
           isDisabled={isGuarded}
@@ -112,7 +88,5 @@ export function AlertScreen({ occurrence }: AlertScreenProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { alignItems: 'center', flexDirection: 'row', gap: 16 },
-  details: { flex: 3, justifyContent: 'center' },
-  text: { flexGrow: 0 },
-  secondaryAction: { justifyContent: 'center' },
+  cameraBadge: { width: '60%' },
 });

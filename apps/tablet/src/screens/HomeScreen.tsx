@@ -8,35 +8,38 @@ import { Face } from '../face/Face';
 import { HomeHeader } from '../home/HomeHeader';
 import { HomeTiles } from '../home/HomeTiles';
 import { Screen } from '../layout/Screen';
+import { SplitView } from '../layout/SplitView';
 import { useLayout } from '../layout/useLayout';
 import { useBackButtonBlock } from '../navigation/useBackButtonBlock';
 import { NextReminderCard } from '../reminders/NextReminderCard';
+import { FinishSetupButton } from '../setup/FinishSetupButton';
 
 export function HomeScreen(): ReactElement {
-  const { metrics } = useTheme();
-  const { isPortrait } = useLayout();
+  const { gap } = useTheme().metrics;
+  const { isCompact, isPortrait } = useLayout();
   // Back would destroy the activity, and with it the speech engine.
   useBackButtonBlock(useIsFocused());
   return (
     <Screen>
       <HomeHeader />
-      <View
-        style={[styles.main, { flexDirection: isPortrait ? 'column' : 'row', gap: metrics.gap }]}
-      >
-        <View style={[styles.assistant, { gap: metrics.gap }]}>
-          <Face expression="idle" style={styles.face} />
-          <TalkButton />
+      <SplitView>
+        <View style={[{ gap }, isPortrait ? styles.fill : { width: isCompact ? '30%' : '38%' }]}>
+          <Face expression="idle" style={styles.fill} />
+          <View style={[styles.actions, { gap }]}>
+            <View style={styles.fill}>
+              <TalkButton />
+            </View>
+            {isPortrait && <FinishSetupButton />}
+          </View>
         </View>
-        <NextReminderCard style={styles.card} />
-      </View>
+        <NextReminderCard />
+      </SplitView>
       <HomeTiles />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  main: { flex: 1 },
-  assistant: { flex: 2 },
-  face: { flex: 1 },
-  card: { flex: 3 },
+  fill: { flex: 1 },
+  actions: { flexDirection: 'row' },
 });

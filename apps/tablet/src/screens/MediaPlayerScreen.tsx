@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import { SplitView } from '../layout/SplitView';
 import { useLayout } from '../layout/useLayout';
 import { mediaMessages } from '../locales/mediaMessages';
 import type { Player } from '../media/mediaSlice';
@@ -23,7 +24,7 @@ interface MediaPlayerScreenProps {
 export function MediaPlayerScreen({ player }: MediaPlayerScreenProps): ReactElement {
   const { media } = useServices();
   const { gap } = useTheme().metrics;
-  const { isPortrait } = useLayout();
+  const { isCompact } = useLayout();
   const t = useMessages(mediaMessages);
   const shouldPlay = useTabletSelector(selectShouldPlay);
   const hasRecognitionFailed = useTabletSelector(selectHasRecognitionFailed);
@@ -35,10 +36,10 @@ export function MediaPlayerScreen({ player }: MediaPlayerScreenProps): ReactElem
           <Button variant="outlined" icon={List} label={t('list')} onPress={media.closePlayer} />
         }
       />
-      <View style={[styles.fill, { flexDirection: isPortrait ? 'column' : 'row', gap }]}>
+      <SplitView>
         <View style={[styles.fill, { gap: gap / 2 }]}>
           <PlayerViewport player={player} />
-          <AppText variant="label" isBold numberOfLines={1}>
+          <AppText variant="label" numberOfLines={isCompact ? 1 : 2}>
             {player.item.title}
           </AppText>
           {hasRecognitionFailed ? (
@@ -48,7 +49,7 @@ export function MediaPlayerScreen({ player }: MediaPlayerScreenProps): ReactElem
           )}
         </View>
         <PlayerControls />
-      </View>
+      </SplitView>
     </Screen>
   );
 }

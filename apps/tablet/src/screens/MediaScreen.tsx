@@ -23,8 +23,8 @@ export function MediaScreen({ route }: ScreenProps<'Media'>): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t(kind)} />
-      <OfflineBadge />
       <MediaList kind={kind} />
+      <OfflineBadge />
     </Screen>
   );
 }

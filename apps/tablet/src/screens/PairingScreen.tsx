@@ -18,6 +18,7 @@ import { useDispatch } from 'react-redux';
 import { selectPairingCode, settingsChanged } from '../device/deviceSlice';
 import { Face } from '../face/Face';
 import { Screen } from '../layout/Screen';
+import { SplitView } from '../layout/SplitView';
 import { useLayout } from '../layout/useLayout';
 import { pairingMessages } from '../locales/pairingMessages';
 import { useTabletSelector } from '../state/hooks';
@@ -32,18 +33,15 @@ export function PairingScreen(): ReactElement {
 
   return (
     <Screen>
-      <View
-        style={[
-          styles.main,
-          { flexDirection: isPortrait ? 'column' : 'row', gap: metrics.padding },
-        ]}
-      >
+      <SplitView>
         <Face expression={isOffline ? 'concerned' : 'happy'} style={styles.face} />
         <View style={[styles.details, { gap: metrics.gap }]}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" isCentered={isPortrait}>
             {t('title')}
           </AppText>
-          <AppText color="textMuted">{t('instruction')}</AppText>
+          <AppText color="textMuted" isCentered={isPortrait}>
+            {t('instruction')}
+          </AppText>
           {isOffline ? (
             <Banner
               tone="warning"
@@ -55,7 +53,7 @@ export function PairingScreen(): ReactElement {
             <PairingCode />
           )}
         </View>
-      </View>
+      </SplitView>
       <ChoiceGroup
         accessibilityLabel={t('language')}
         options={LOCALES.map(value => ({ value, label: LOCALE_NAMES[value] }))}
@@ -86,7 +84,6 @@ function PairingCode(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  main: { flex: 1 },
   face: { flex: 1 },
   details: { flex: 2, justifyContent: 'center' },
   code: { fontSize: 112, fontVariant: ['tabular-nums'], lineHeight: 136 },

@@ -1,14 +1,15 @@
-import { AppText, Button, commonMessages, useLocale, useMessages, useTheme } from '@kinbell/ui';
+import { AppText, Button, useLocale, useMessages, useTheme } from '@kinbell/ui';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Receipt } from '../alerts/alertSlice';
 import { getReceiptText } from '../alerts/alertSpeech';
+import { UndoButton } from '../alerts/UndoButton';
 import { useTapGuard } from '../alerts/useTapGuard';
 import { Face } from '../face/Face';
 import { Screen } from '../layout/Screen';
+import { chooseTextVariant } from '../layout/textFit';
 import { alertMessages } from '../locales/alertMessages';
 import { selectRingingOccurrences } from '../reminders/scheduleSlice';
 import { useServices, useTabletSelector } from '../state/hooks';
@@ -22,29 +23,24 @@ export function ReceiptScreen({ receipt }: ReceiptScreenProps): ReactElement {
   const { metrics } = useTheme();
   const locale = useLocale();
   const t = useMessages(alertMessages);
-  const tCommon = useMessages(commonMessages);
   const hasNextAlert = useTabletSelector(selectRingingOccurrences).length > 0;
   const isGuarded = useTapGuard(receipt.previous.id);
+  const text = getReceiptText(receipt, locale);
   const isSnooze = receipt.kind === 'snooze';
   const confirmationExpression = receipt.status === 'unsaved' ? 'concerned' : 'happy';
 
   return (
     <Screen>
       <Face expression={isSnooze ? 'idle' : confirmationExpression} style={styles.fill} />
-      <AppText role="alert" variant="title" isCentered>
-        {getReceiptText(receipt, locale)}
+      <AppText
+        role="alert"
+        variant={chooseTextVariant(text, { title: 80, heading: Infinity })}
+        isCentered
+      >
+        {text}
       </AppText>
       <View style={[styles.actions, { gap: metrics.gap, marginTop: metrics.gap }]}>
-        {!isSnooze && (
-          <Button
-            variant="outlined"
-            icon={Undo2}
-            label={tCommon('undo')}
-            isDisabled={isGuarded}
-            onPress={alerts.undoReceipt}
-            style={styles.fill}
-          />
-        )}
+        <UndoButton receipt={receipt} isDisabled={isGuarded} style={styles.fill} />
         <Button
           icon={hasNextAlert ? ArrowRight : undefined}
           label={t(hasNextAlert ? 'nextAlert' : 'dismiss')}

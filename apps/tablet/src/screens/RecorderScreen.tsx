@@ -19,7 +19,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Recorder } from '../alerts/alertSlice';
 import { useTapGuard } from '../alerts/useTapGuard';
 import { Screen } from '../layout/Screen';
-import { PRIMARY_ACTION_HEIGHT } from '../layout/useLayout';
+import { SplitView } from '../layout/SplitView';
+import { chooseTextVariant } from '../layout/textFit';
+import { PRIMARY_ACTION_HEIGHT, useLayout } from '../layout/useLayout';
 import { recorderMessages } from '../locales/recorderMessages';
 import { selectOccurrence } from '../reminders/scheduleSlice';
 import { useServices, useTabletSelector } from '../state/hooks';
@@ -30,6 +32,12 @@ interface RecorderScreenProps {
   recorder: Recorder;
 }
 
+interface VideoPanelProps {
+  video: ReactElement;
+  /** The controls. */
+  children: ReactNode;
+}
+
 export function RecorderScreen({
   recorder: { occurrenceId, phase, videoUri },
 }: RecorderScreenProps): ReactElement {
@@ -37,13 +45,13 @@ export function RecorderScreen({
   const { metrics } = useTheme();
   const t = useMessages(recorderMessages);
   const tCommon = useMessages(commonMessages);
-  const title = useTabletSelector(state => selectOccurrence(state, occurrenceId)?.title);
+  const title = useTabletSelector(state => selectOccurrence(state, occurrenceId)?.title ?? '');
 
   return (
     <Screen>
       <View style={[styles.header, { gap: metrics.gap }]}>
         <View style={styles.fill}>
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText role="heading" variant={chooseTextVariant(title, { heading: 40 })}>
             {title}
           </AppText>
           <AppText color="textMuted">{t(`${phase}Instruction`)}</AppText>
@@ -59,9 +67,17 @@ export function RecorderScreen({
   );
 }
 
-function VideoFrame({ children }: { children: ReactNode }): ReactElement {
-  const { metrics } = useTheme();
-  return <View style={[styles.frame, { borderRadius: metrics.radius }]}>{children}</View>;
+function VideoPanel({ video, children }: VideoPanelProps): ReactElement {
+  const { gap, radius } = useTheme().metrics;
+  const { isPortrait } = useLayout();
+  return (
+    <SplitView>
+      <View style={[styles.frame, { borderRadius: radius }]}>{video}</View>
+      <View style={[isPortrait ? styles.portraitControls : styles.landscapeControls, { gap }]}>
+        {children}
+      </View>
+    </SplitView>
+  );
 }
 
 function CameraPanel({ isRecording }: { isRecording: boolean }): ReactElement {
@@ -69,16 +85,16 @@ function CameraPanel({ isRecording }: { isRecording: boolean }): ReactElement {
   const t = useMessages(recorderMessages);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const isGuarded = useTapGuard('camera');
+  const video = (
+    <adapters.videoCapture.RecorderView
+      isRecording={isRecording}
+      onReady={() => setIsCameraReady(true)}
+      onRecorded={uri => alerts.setRecorderPhase('preview', uri)}
+      onError={alerts.handleCameraFailure}
+    />
+  );
   return (
-    <>
-      <VideoFrame>
-        <adapters.videoCapture.RecorderView
-          isRecording={isRecording}
-          onReady={() => setIsCameraReady(true)}
-          onRecorded={uri => alerts.setRecorderPhase('preview', uri)}
-          onError={alerts.handleCameraFailure}
-        />
-      </VideoFrame>
+    <VideoPanel video={video}>
       {isRecording ? (
         <RecordingCountdown />
       ) : (
@@ -88,10 +104,10 @@ function CameraPanel({ isRecording }: { isRecording: boolean }): ReactElement {
           textVariant="heading"
           isDisabled={isGuarded || !isCameraReady}
           onPress={() => alerts.setRecorderPhase('recording')}
-          style={styles.actions}
+          style={styles.control}
         />
       )}
-    </>
+    </VideoPanel>
   );
 }
 
@@ -104,9 +120,9 @@ function RecordingCountdown(): ReactElement {
     Math.max(0, Math.ceil((endMs - nowMs) / SECOND_MS))
   );
   return (
-    <View style={[styles.actions, styles.countdown]}>
-      <CircleDot color={colors.danger} size={metrics.fontSizes.title} />
-      <AppText role="timer" variant="title" color="danger">
+    <View style={[styles.control, styles.countdown]}>
+      <CircleDot color={colors.danger} size={metrics.iconSize} />
+      <AppText role="timer" variant="heading" color="danger" style={styles.digits}>
         {t('countdown', { seconds: secondCount })}
       </AppText>
     </View>
@@ -115,31 +131,25 @@ function RecordingCountdown(): ReactElement {
 
 function PreviewPanel({ videoUri }: { videoUri: string }): ReactElement {
   const { adapters, alerts } = useServices();
-  const { metrics } = useTheme();
   const t = useMessages(recorderMessages);
   return (
-    <>
-      <VideoFrame>
-        <adapters.videoCapture.PlaybackView uri={videoUri} />
-      </VideoFrame>
-      <View style={[styles.actions, { gap: metrics.gap }]}>
-        <Button
-          variant="outlined"
-          icon={RotateCcw}
-          label={t('retake')}
-          textVariant="heading"
-          onPress={() => alerts.setRecorderPhase('ready')}
-          style={styles.fill}
-        />
-        <Button
-          icon={Send}
-          label={t('send')}
-          textVariant="heading"
-          onPress={alerts.sendRecording}
-          style={styles.fill}
-        />
-      </View>
-    </>
+    <VideoPanel video={<adapters.videoCapture.PlaybackView uri={videoUri} />}>
+      <Button
+        variant="outlined"
+        icon={RotateCcw}
+        label={t('retake')}
+        textVariant="heading"
+        onPress={() => alerts.setRecorderPhase('ready')}
+        style={styles.control}
+      />
+      <Button
+        icon={Send}
+        label={t('send')}
+        textVariant="heading"
+        onPress={alerts.sendRecording}
+        style={styles.control}
+      />
+    </VideoPanel>
   );
 }
 
@@ -147,6 +157,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { alignItems: 'center', flexDirection: 'row' },
   frame: { backgroundColor: DARK_COLORS.surface, flex: 1, overflow: 'hidden' },
-  actions: { flexDirection: 'row', minHeight: PRIMARY_ACTION_HEIGHT },
-  countdown: { alignItems: 'center', gap: 16, justifyContent: 'center' },
+  portraitControls: { flexDirection: 'row', height: PRIMARY_ACTION_HEIGHT },
+  landscapeControls: { justifyContent: 'center', width: '35%' },
+  control: { flex: 1, maxHeight: 180 },
+  countdown: { alignItems: 'center', flexDirection: 'row', gap: 12, justifyContent: 'center' },
+  digits: { fontVariant: ['tabular-nums'] },
 });

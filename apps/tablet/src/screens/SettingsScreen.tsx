@@ -1,10 +1,10 @@
 import { LOCALE_NAMES, LOCALES } from '@kinbell/domain';
-import { Button, useMessages } from '@kinbell/ui';
+import { Button, useMessages, useTheme } from '@kinbell/ui';
 import Unlink from 'lucide-react-native/icons/unlink';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 
-import { PagedList } from '../layout/PagedList';
+import { PagedScrollView } from '../layout/PagedScrollView';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { settingsMessages } from '../locales/settingsMessages';
@@ -16,50 +16,45 @@ import { VolumeSection } from '../settings/VolumeSection';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useTabletNavigation();
+  const { metrics } = useTheme();
   const t = useMessages(settingsMessages);
   const tSetup = useMessages(setupMessages);
-
-  const sections = [
-    <VolumeSection key="volume" />,
-    <ChoiceSection
-      key="language"
-      title={t('language')}
-      settingName="locale"
-      options={[
-        { value: 'device', label: t('deviceLanguage') },
-        ...LOCALES.map(value => ({ value, label: LOCALE_NAMES[value] })),
-      ]}
-    />,
-    <ChoiceSection
-      key="textSize"
-      title={t('textSize')}
-      settingName="textSize"
-      options={[
-        { value: 'L', label: t('large') },
-        { value: 'XL', label: t('extraLarge') },
-      ]}
-    />,
-    <ConfirmationViewersSection key="viewers" />,
-    <Button
-      key="setup"
-      variant="outlined"
-      icon={Wrench}
-      label={tSetup('title')}
-      onPress={() => navigation.navigate('Setup')}
-    />,
-    <Button
-      key="unpair"
-      variant="danger"
-      icon={Unlink}
-      label={t('unpairTablet')}
-      onPress={() => navigation.navigate('Unpair')}
-    />,
-  ];
 
   return (
     <Screen>
       <ScreenHeader title={t('title')} />
-      <PagedList data={sections} renderItem={({ item }) => item} />
+      <PagedScrollView contentStyle={{ gap: metrics.gap }}>
+        <VolumeSection />
+        <ChoiceSection
+          title={t('language')}
+          settingName="locale"
+          options={[
+            { value: 'device', label: t('deviceLanguage') },
+            ...LOCALES.map(value => ({ value, label: LOCALE_NAMES[value] })),
+          ]}
+        />
+        <ChoiceSection
+          title={t('textSize')}
+          settingName="textSize"
+          options={[
+            { value: 'L', label: t('large') },
+            { value: 'XL', label: t('extraLarge') },
+          ]}
+        />
+        <ConfirmationViewersSection />
+        <Button
+          variant="outlined"
+          icon={Wrench}
+          label={tSetup('title')}
+          onPress={() => navigation.navigate('Setup')}
+        />
+        <Button
+          variant="danger"
+          icon={Unlink}
+          label={t('unpairTablet')}
+          onPress={() => navigation.navigate('Unpair')}
+        />
+      </PagedScrollView>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { SETUP_CHECKS } from '@kinbell/domain';
 import { LoadingState, useMessages, useTheme } from '@kinbell/ui';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { selectSetupStatus } from '../device/deviceSlice';
+import { PagedScrollView } from '../layout/PagedScrollView';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { setupMessages } from '../locales/setupMessages';
@@ -22,12 +22,12 @@ export function SetupScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('title')} />
       {status ? (
-        <ScrollView persistentScrollbar contentContainerStyle={{ gap: metrics.gap }}>
+        <PagedScrollView contentStyle={{ gap: metrics.gap }}>
           {[...failingChecks, ...passingChecks].map(check => (
             <SetupCheckRow key={check} check={check} isPassing={status[check]} />
           ))}
           <SpokenTestRow />
-        </ScrollView>
+        </PagedScrollView>
       ) : (
         <LoadingState />
       )}

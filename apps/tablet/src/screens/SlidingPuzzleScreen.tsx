@@ -13,41 +13,39 @@ import {
 } from '../games/slidingPuzzle';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
-import { useLayout } from '../layout/useLayout';
+import { SplitView } from '../layout/SplitView';
 import { gameMessages } from '../locales/gameMessages';
 import type { ScreenProps } from '../navigation/routes';
+
+const MAX_COLUMN_COUNT = 4;
 
 export function SlidingPuzzleScreen({ route }: ScreenProps<'SlidingPuzzle'>): ReactElement {
   const { difficulty } = route.params;
   const { metrics } = useTheme();
-  const { isPortrait } = useLayout();
-  const tileSize = useBoardTileSize();
+  const boardWidth = MAX_COLUMN_COUNT * (useBoardTileSize() + BOARD_TILE_GAP);
   const t = useMessages(gameMessages);
   const [puzzle, setPuzzle] = useState(() => createSlidingPuzzle(difficulty, Math.random));
+  const tileSize = Math.floor(boardWidth / puzzle.columnCount) - BOARD_TILE_GAP;
   const isSolved = isPuzzleSolved(puzzle);
   const movableTiles: (number | null)[] = isSolved ? [] : listMovableTiles(puzzle);
 
   return (
     <Screen>
       <ScreenHeader title={t('slidingPuzzle')} />
-      <View
-        style={[
-          styles.fill,
-          { flexDirection: isPortrait ? 'column' : 'row', gap: metrics.padding },
-        ]}
-      >
-        <View style={[styles.board, { width: puzzle.columnCount * (tileSize + BOARD_TILE_GAP) }]}>
+      <SplitView>
+        <View style={[styles.board, { width: boardWidth }]}>
           {puzzle.tiles.map((tile, index) => (
             <BoardTile
               key={index}
               label={tile === null ? null : String(tile)}
+              size={tileSize}
               isEnabled={movableTiles.includes(tile)}
               onPress={() => setPuzzle(moveTile(puzzle, tile!))}
             />
           ))}
         </View>
         <View style={[styles.fill, { gap: metrics.gap }]}>
-          <Face expression={isSolved ? 'happy' : 'thinking'} style={styles.fill} />
+          <Face expression={isSolved ? 'happy' : 'idle'} style={styles.fill} />
           <AppText aria-live="polite" variant={isSolved ? 'title' : 'body'} isCentered>
             {t(isSolved ? 'solved' : 'puzzleInstruction')}
           </AppText>
@@ -58,12 +56,18 @@ export function SlidingPuzzleScreen({ route }: ScreenProps<'SlidingPuzzle'>): Re
             onPress={() => setPuzzle(createSlidingPuzzle(difficulty, Math.random))}
           />
         </View>
-      </View>
+      </SplitView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  board: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: BOARD_TILE_GAP },
+  board: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: BOARD_TILE_GAP,
+    justifyContent: 'center',
+  },
 });

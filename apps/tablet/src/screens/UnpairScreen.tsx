@@ -2,9 +2,10 @@ import { getErrorCode } from '@kinbell/client';
 import { AppText, Banner, Button, useMessages, useTheme } from '@kinbell/ui';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTapGuard } from '../alerts/useTapGuard';
+import { PagedScrollView } from '../layout/PagedScrollView';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { settingsMessages } from '../locales/settingsMessages';
@@ -41,7 +42,7 @@ export function UnpairScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('title')} />
-      <ScrollView contentContainerStyle={[styles.content, { gap: metrics.gap }]}>
+      <PagedScrollView style={styles.fill} contentStyle={[styles.content, { gap: metrics.gap }]}>
         <AppText role="heading" variant="title">
           {t('unpairQuestion')}
         </AppText>
@@ -54,16 +55,16 @@ export function UnpairScreen(): ReactElement {
             message={t('unsentWarning', { count: warnedUnsentCount })}
           />
         )}
-      </ScrollView>
+      </PagedScrollView>
       <View style={[styles.actions, { gap: metrics.gap }]}>
-        <Button label={t('keepPaired')} onPress={navigation.goBack} style={styles.action} />
+        <Button label={t('keepPaired')} onPress={navigation.goBack} style={styles.fill} />
         <Button
           variant="danger"
           label={t(confirmKey)}
           isDisabled={isGuarded}
           isBusy={isBusy}
           onPress={handleUnpair}
-          style={styles.action}
+          style={styles.fill}
         />
       </View>
     </Screen>
@@ -73,5 +74,5 @@ export function UnpairScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
   actions: { flexDirection: 'row' },
-  action: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -20,6 +20,9 @@ import { useLayout } from '../layout/useLayout';
 import { gameMessages } from '../locales/gameMessages';
 import type { ScreenProps } from '../navigation/routes';
 
+const MAX_PORTRAIT_COLUMN_COUNT = 5;
+const FACE_SCALE = 1.5;
+
 export function WordScrambleScreen({ route }: ScreenProps<'WordScramble'>): ReactElement {
   const { difficulty } = route.params;
   const { colors, metrics } = useTheme();
@@ -35,6 +38,8 @@ export function WordScrambleScreen({ route }: ScreenProps<'WordScramble'>): Reac
   const answer = getAnswer(scramble);
   const isSolved = answer === word;
   const resultKey = isSolved ? 'solved' : 'incorrect';
+  const rowCount = isPortrait ? Math.ceil(characters.length / MAX_PORTRAIT_COLUMN_COUNT) : 1;
+  const rowWidth = Math.ceil(characters.length / rowCount) * (tileSize + BOARD_TILE_GAP);
   const actionStyle = !isPortrait && styles.action;
 
   return (
@@ -50,26 +55,27 @@ export function WordScrambleScreen({ route }: ScreenProps<'WordScramble'>): Reac
               key={index}
               style={[styles.slot, { borderColor: colors.textMuted, maxWidth: tileSize }]}
             >
-              <AppText variant="display" color="primary" isCentered>
+              <AppText variant={rowCount > 1 ? 'title' : 'display'} color="primary" isCentered>
                 {answer[index] ?? '\u00A0'}
               </AppText>
             </View>
           ))}
         </View>
-        <View style={[styles.row, styles.wrap]}>
-          {isSolved ? (
-            <Face expression="happy" style={{ height: tileSize, width: tileSize }} />
-          ) : (
-            characters.map((character, index) => (
+        {isSolved ? (
+          <Face expression="happy" style={{ height: tileSize * FACE_SCALE }} />
+        ) : (
+          <View style={[styles.row, styles.tiles, { width: rowWidth }]}>
+            {characters.map((character, index) => (
               <BoardTile
                 key={index}
                 label={selectedIndexes.includes(index) ? null : character}
+                size={tileSize}
                 isEnabled
                 onPress={() => setScramble(selectCharacter(scramble, index))}
               />
-            ))
-          )}
-        </View>
+            ))}
+          </View>
+        )}
       </View>
       <View style={{ flexDirection: isPortrait ? 'column' : 'row', gap: metrics.gap }}>
         <Button
@@ -103,7 +109,7 @@ export function WordScrambleScreen({ route }: ScreenProps<'WordScramble'>): Reac
 const styles = StyleSheet.create({
   board: { flex: 1, justifyContent: 'space-evenly' },
   row: { flexDirection: 'row', gap: BOARD_TILE_GAP, justifyContent: 'center' },
-  wrap: { flexWrap: 'wrap' },
+  tiles: { alignSelf: 'center', flexWrap: 'wrap' },
   slot: { borderBottomWidth: 4, flex: 1 },
   action: { flexGrow: 1 },
 });

@@ -1,11 +1,11 @@
-import { Card, useMessages, useTheme } from '@kinbell/ui';
-import type { LucideIcon } from 'lucide-react-native';
+import { useMessages, useTheme } from '@kinbell/ui';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectSettings } from '../device/deviceSlice';
+import { IconCard } from '../layout/IconCard';
 import { settingsMessages } from '../locales/settingsMessages';
 import { useCore, useTabletSelector } from '../state/hooks';
 import { saveSettings } from './saveSettings';
@@ -15,7 +15,7 @@ import { clampVolume, VOLUME_STEP, VolumeSlider } from './VolumeSlider';
 
 export function VolumeSection(): ReactElement {
   const core = useCore();
-  const { colors, metrics } = useTheme();
+  const { metrics } = useTheme();
   const t = useMessages(settingsMessages);
   const { voiceVolume } = useTabletSelector(selectSettings);
   const [changeCount, setChangeCount] = useState(0);
@@ -29,24 +29,20 @@ export function VolumeSection(): ReactElement {
     setChangeCount(count => count + 1);
   }
 
-  function renderStepButton(Icon: LucideIcon, label: string, step: number): ReactElement {
-    return (
-      <Card
-        aria-label={label}
-        onPress={() => changeVolume(voiceVolume + step)}
-        style={styles.button}
-      >
-        <Icon color={colors.primary} size={56} />
-      </Card>
-    );
-  }
-
   return (
     <SettingsSection title={t('volumeTitle', { volume: voiceVolume })}>
       <View style={[styles.row, { gap: metrics.gap }]}>
-        {renderStepButton(Minus, t('quieter'), -VOLUME_STEP)}
+        <IconCard
+          icon={Minus}
+          accessibilityLabel={t('quieter')}
+          onPress={() => changeVolume(voiceVolume - VOLUME_STEP)}
+        />
         <VolumeSlider label={t('volume')} volume={voiceVolume} onChange={changeVolume} />
-        {renderStepButton(Plus, t('louder'), VOLUME_STEP)}
+        <IconCard
+          icon={Plus}
+          accessibilityLabel={t('louder')}
+          onPress={() => changeVolume(voiceVolume + VOLUME_STEP)}
+        />
       </View>
     </SettingsSection>
   );
@@ -54,5 +50,4 @@ export function VolumeSection(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  button: { alignItems: 'center', justifyContent: 'center', padding: 0, width: 112 },
 });

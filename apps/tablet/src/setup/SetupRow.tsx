@@ -1,6 +1,7 @@
-import { AppText, Card, useTheme } from '@kinbell/ui';
+import { AppText } from '@kinbell/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+
+import { StatusCard } from '../layout/StatusCard';
 
 interface SetupRowProps {
   title: string;
@@ -10,25 +11,11 @@ interface SetupRowProps {
 }
 
 export function SetupRow({ title, description, status, action }: SetupRowProps): ReactElement {
-  const { metrics } = useTheme();
   return (
-    <Card style={[styles.row, { gap: metrics.gap, paddingVertical: metrics.gap }]}>
-      <View style={styles.details}>
-        <View style={styles.titleRow}>
-          <AppText variant="label">{title}</AppText>
-          {status}
-        </View>
-        <AppText variant="caption" color="textMuted">
-          {description}
-        </AppText>
-      </View>
-      {action}
-    </Card>
+    <StatusCard header={<AppText variant="label">{title}</AppText>} status={status} action={action}>
+      <AppText variant="caption" color="textMuted">
+        {description}
+      </AppText>
+    </StatusCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row' },
-  details: { flex: 1, gap: 4 },
-  titleRow: { alignItems: 'center', columnGap: 20, flexDirection: 'row', flexWrap: 'wrap' },
-});

@@ -1,10 +1,11 @@
-import { selectFirstTodoRejection, selectIsOffline } from '@kinbell/client';
-import { Badge, Banner, Button, commonMessages, useMessages, useTheme } from '@kinbell/ui';
+import { selectFirstTodoRejection } from '@kinbell/client';
+import { Banner, Button, commonMessages, useMessages, useTheme } from '@kinbell/ui';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OfflineBadge } from '../layout/OfflineBadge';
+import { useLayout } from '../layout/useLayout';
 import { todoMessages } from '../locales/todoMessages';
 import { useServices, useTabletSelector } from '../state/hooks';
 
@@ -12,19 +13,17 @@ import { useServices, useTabletSelector } from '../state/hooks';
 export function TodoNotices(): ReactElement | null {
   const { circleId, todos } = useServices();
   const { metrics } = useTheme();
+  const { isPortrait } = useLayout();
   const t = useMessages(todoMessages);
   const tCommon = useMessages(commonMessages);
-  const isOffline = useTabletSelector(selectIsOffline);
   const rejection = useTabletSelector(state => selectFirstTodoRejection(state, circleId));
-  if (!rejection) {
-    return isOffline ? <Badge tone="warning" icon={WifiOff} label={t('offline')} /> : null;
-  }
+  if (!rejection) return <OfflineBadge label={t('offline')} />;
 
   const { id, text, errorCode } = rejection;
   const hasOwnMessage = errorCode === 'notFound' || errorCode === 'todoLimitReached';
   return (
-    <View style={[styles.row, { gap: metrics.gap }]}>
-      <View style={styles.banner}>
+    <View style={[!isPortrait && styles.row, { gap: metrics.gap }]}>
+      <View style={!isPortrait && styles.banner}>
         <Banner
           tone="warning"
           icon={TriangleAlert}

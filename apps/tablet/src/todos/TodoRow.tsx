@@ -1,9 +1,11 @@
 import { type DisplayedTodo, findAuthorName } from '@kinbell/client';
 import { AppText, Card, CheckboxIndicator, useMessages, useTheme } from '@kinbell/ui';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectCircle } from '../circle/circleSlice';
+import { chooseTextVariant } from '../layout/textFit';
+import { useLayout } from '../layout/useLayout';
 import { todoMessages } from '../locales/todoMessages';
 import { useServices, useTabletSelector } from '../state/hooks';
 
@@ -15,6 +17,7 @@ interface TodoRowProps extends DisplayedTodo {
 export const TodoRow = memo(function TodoRow({ isDisabled, ...todo }: TodoRowProps): ReactElement {
   const { todos } = useServices();
   const { colors, metrics } = useTheme();
+  const { isPortrait } = useLayout();
   const t = useMessages(todoMessages);
   const circle = useTabletSelector(selectCircle);
   const authorId = todo.completedBy ?? todo.createdBy;
@@ -35,19 +38,29 @@ export const TodoRow = memo(function TodoRow({ isDisabled, ...todo }: TodoRowPro
       style={[styles.row, themeStyle]}
     >
       <CheckboxIndicator isChecked={todo.done} />
-      <AppText variant="heading" style={styles.text}>
-        {todo.text}
-      </AppText>
-      <AppText variant="caption" color="textMuted" numberOfLines={2} style={styles.author}>
-        {authorId === todo.circleId ? t(`${messageKey}You`) : t(messageKey, { name })}
-      </AppText>
+      <View style={[styles.fill, !isPortrait && styles.row, { columnGap: metrics.gap }]}>
+        <AppText
+          variant={chooseTextVariant(todo.text, { heading: 60 })}
+          style={!isPortrait && styles.fill}
+        >
+          {todo.text}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={isPortrait ? 1 : 2}
+          style={!isPortrait && styles.author}
+        >
+          {authorId === todo.circleId ? t(`${messageKey}You`) : t(messageKey, { name })}
+        </AppText>
+      </View>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
-  text: { flex: 1 },
+  fill: { flex: 1 },
   // The fixed width stops the item's text from wrapping differently once it is checked.
   author: { textAlign: 'right', width: '28%' },
 });

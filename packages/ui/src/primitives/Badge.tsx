@@ -10,10 +10,11 @@ interface BadgeProps {
   tone: Tone;
   icon: LucideIcon;
   label: string;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ tone, icon: Icon, label, style }: BadgeProps): ReactElement {
+export function Badge({ tone, icon: Icon, label, numberOfLines, style }: BadgeProps): ReactElement {
   const { colors, metrics } = useTheme();
   const fontSize = metrics.fontSizes.caption;
   const themeStyle = {
@@ -26,7 +27,13 @@ export function Badge({ tone, icon: Icon, label, style }: BadgeProps): ReactElem
   return (
     <View style={[styles.badge, themeStyle, style]}>
       <Icon color={colors[tone]} size={fontSize * 1.1} style={styles.icon} />
-      <AppText variant="caption" color={tone} isBold style={styles.label}>
+      <AppText
+        variant="caption"
+        color={tone}
+        isBold
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -72,6 +72,8 @@ export const TABLET_METRICS: Metrics = {
   padding: 32,
 };
 
+export const PORTRAIT_TABLET_METRICS: Metrics = { ...TABLET_METRICS, gap: 16, padding: 24 };
+
 export const COMPACT_TABLET_METRICS: Metrics = {
   ...TABLET_METRICS,
   fontSizes: { display: 56, title: 40, heading: 32, label: 28, body: 28, caption: 28 },
