@@ -1,5 +1,6 @@
 import { act, fireEvent, waitFor, within } from '@testing-library/react-native';
 
+import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createTestCircle } from '../fixtures/circles';
 import {
   createTestTodo,
@@ -34,8 +35,8 @@ async function openTabletList() {
   return { client, screen };
 }
 
-async function openPhoneList() {
-  const client = await startTestPhone(server, { account: circle.owner });
+async function openPhoneList(clock = server.clock) {
+  const client = await startTestPhone(server, { clock, account: circle.owner });
   const screen = renderPhone(client);
   fireEvent.press(await screen.findByLabelText('To-do'));
   await screen.findByRole('checkbox', { name: /Buy milk/ });
@@ -122,7 +123,8 @@ describe('the phone', () => {
   });
 
   it('restores a deleted item with Undo', async () => {
-    const { screen } = await openPhoneList();
+    const stoppedClock = createFakeClock(server.clock.now());
+    const { screen } = await openPhoneList(stoppedClock);
     await pressControl(screen, 'Edit or delete: Buy milk');
     await pressControl(screen, 'Delete');
     await screen.findByText('Nothing to do yet');
