@@ -6,6 +6,9 @@ import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
+const CHECK_MARK_GAP = 8;
+const SELECTED_PADDING = 4;
+
 interface ChoiceGroupProps<Value> {
   accessibilityLabel: string;
   options: { value: Value; label: string }[];
@@ -20,7 +23,15 @@ export function ChoiceGroup<Value extends string>({
   onChange,
 }: ChoiceGroupProps<Value>): ReactElement {
   const { colors, metrics } = useTheme();
-  const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
+  const selectedStyle = {
+    backgroundColor: colors.primary,
+    borderColor: colors.primary,
+    paddingHorizontal: SELECTED_PADDING,
+  };
+  // The padding adds the check mark's width, so that a selection does not change the wrapping.
+  const unselectedStyle = {
+    paddingHorizontal: SELECTED_PADDING + (metrics.fontSizes.label + CHECK_MARK_GAP) / 2,
+  };
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.group}>
       {options.map(option => {
@@ -31,7 +42,7 @@ export function ChoiceGroup<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.option, isSelected && selectedStyle]}
+            style={[styles.option, isSelected ? selectedStyle : unselectedStyle]}
           >
             {isSelected && <Check color={colors.onPrimary} size={metrics.fontSizes.label} />}
             <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} style={styles.label}>
@@ -50,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     flexGrow: 1,
-    gap: 8,
+    gap: CHECK_MARK_GAP,
     justifyContent: 'center',
     maxWidth: '100%',
     paddingVertical: 4,
