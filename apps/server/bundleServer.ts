@@ -1,4 +1,4 @@
-import { build } from 'esbuild';
+import { build, stop } from 'esbuild';
 
 import manifest from './package.json' with { type: 'json' };
 
@@ -14,4 +14,6 @@ export async function bundleServer(entryFile: string, outputFile: string): Promi
     // Workspace packages are TypeScript source, so they are bundled; other dependencies are not.
     external: Object.keys(manifest.dependencies).filter(name => !name.startsWith('@kinbell/')),
   });
+  // Otherwise esbuild's child process lives as long as the caller, such as a test worker.
+  await stop();
 }
