@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { ApiError } from '@kinbell/client';
+import { describe, expect, it, vi } from 'vitest';
 
 import { listTestOccurrences, updateTestReminder } from '../fixtures/circles';
 import { ringTablet } from '../support/callClients';
@@ -81,12 +82,13 @@ describe('a reply in progress', () => {
 });
 
 describe('an edit during a receipt', () => {
-  async function undoAfterEdit(changes) {
+  async function undoAfterEdit(changes, beforeUndo?) {
     const tablet = await startListeningTablet([{ note: '10 mg' }]);
     await tablet.speakTranscript('done');
     await tablet.waitForSync();
     await updateTestReminder(tablet.circle, tablet.reminders[0], changes);
     await tablet.waitForSync();
+    beforeUndo?.(tablet);
     await tablet.getServices().alerts.undoReceipt();
     await runToTime('08:01');
     return tablet;
@@ -100,6 +102,15 @@ describe('an edit during a receipt', () => {
   it('does not prompt for a paused reminder after Undo', async () => {
     const tablet = await undoAfterEdit({ active: false });
     expect(tablet.listPrompts()).toHaveLength(1);
+  });
+
+  it("does not adopt the server's confirmation while its Undo is unsent", async () => {
+    const tablet = await undoAfterEdit({ active: false }, ({ getServices }) => {
+      const error = new ApiError('network', 'connection was reset');
+      vi.spyOn(getServices().api.occurrences, 'reportOccurrence').mockRejectedValue(error);
+    });
+    await tablet.waitForSync();
+    expect(tablet.listStates()).toEqual([]);
   });
 
   it('reports the Undo of a paused reminder', async () => {

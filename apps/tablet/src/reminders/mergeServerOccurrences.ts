@@ -1,5 +1,18 @@
 import { getMissedDeadline, type Occurrence } from '@kinbell/domain';
 
+/**
+ * Omits the confirmations that the tablet knew before the fetch. It may since have undone one and
+ * dropped the occurrence as cancelled, and merging the server's copy would make it done again.
+ */
+export function omitKnownConfirmations(
+  serverOccurrences: Occurrence[],
+  knownOccurrences: Occurrence[]
+): Occurrence[] {
+  const isKnown = ({ id, revision }: Occurrence): boolean =>
+    knownOccurrences.some(known => known.id === id && known.revision >= revision);
+  return serverOccurrences.filter(server => server.state !== 'done' || !isKnown(server));
+}
+
 /** Combines the tablet's occurrences with the server's, which may come from a replaced tablet. */
 export function mergeServerOccurrences(
   localOccurrences: Occurrence[],

@@ -3,9 +3,10 @@ import { DAY_MS, type Occurrence, toInstant } from '@kinbell/domain';
 
 import type { PairedCore } from '../runtime/core';
 import { startAlarmSync } from './alarmSync';
+import { omitKnownConfirmations } from './mergeServerOccurrences';
 import { openReportOutbox } from './reportOutbox';
 import { type Scheduler, startScheduler } from './scheduler';
-import { selectReminders } from './scheduleSlice';
+import { selectOccurrences, selectReminders } from './scheduleSlice';
 import { openVideoOutbox, type VideoUpload } from './videoOutbox';
 
 export interface ReminderService {
@@ -37,15 +38,16 @@ async function fetchOccurrences({
 }
 
 export async function startReminders(core: PairedCore): Promise<ReminderService> {
-  const { adapters, api, circleId, connection, onStop } = core;
+  const { adapters, api, circleId, connection, store, onStop } = core;
   const reportOutbox = await openReportOutbox(core);
   const scheduler = await startScheduler(core, reportOutbox);
   const videoOutbox = await openVideoOutbox(core, scheduler, reportOutbox);
   const alarmSync = startAlarmSync(core);
 
   const syncSchedule = connection.addSyncTask(async () => {
+    const known = [...selectOccurrences(store.getState()), ...reportOutbox.listMutations()];
     // In this order, the reminders are never older than the occurrences.
-    const occurrences = await fetchOccurrences(core);
+    const occurrences = omitKnownConfirmations(await fetchOccurrences(core), known);
     const reminders = await api.reminders.listReminders(circleId);
     await scheduler.applyServerState(reminders.items, occurrences);
     await alarmSync.recreateAlarms();
