@@ -4,7 +4,7 @@ import { request as createRequest } from 'node:http';
 
 import { MAX_PHOTO_BYTE_COUNT } from '@kinbell/domain';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import {
   createTestAccount,
@@ -87,16 +87,17 @@ describe('conversion', () => {
   });
 
   it('submits a bounded number of conversions to the thread pool', async () => {
+    // sharp.counters() can count a task twice while a thread moves it from `queue` to `process`.
+    const { toBuffer } = sharp.prototype;
+    let taskCount = 0;
     let maxTaskCount = 0;
-    function recordTaskCount() {
-      const { queue, process } = sharp.counters();
-      maxTaskCount = Math.max(maxTaskCount, queue + process);
-    }
-    sharp.queue.on('change', recordTaskCount);
+    vi.spyOn(sharp.prototype, 'toBuffer').mockImplementation(function () {
+      maxTaskCount = Math.max(maxTaskCount, ++taskCount);
+      return toBuffer.call(this).finally(() => taskCount--);
+    });
     await Promise.all(
       Array.from({ length: 8 }, () => convertImage(SINGLE_PIXEL_PNG, { width: 600 }))
     );
-    sharp.queue.off('change', recordTaskCount);
     expect(maxTaskCount).toBeGreaterThan(0);
     expect(maxTaskCount).toBeLessThanOrEqual(MAX_CONCURRENT_CONVERSION_COUNT);
   });
