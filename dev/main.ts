@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createApp } from '../apps/server/src/app';
 import { ConfigError, readConfig } from '../apps/server/src/config';
@@ -20,6 +21,7 @@ import {
   EXPO_VARIABLES,
 } from './settings';
 
+const PREVIEW_POLL_INTERVAL_MS = 200;
 const INSTRUCTIONS = `
 Kinbell is running. Ctrl-C stops it.
 
@@ -36,7 +38,8 @@ Kinbell is running. Ctrl-C stops it.
     npm run ios --workspace @kinbell/family
 `;
 
-function startPreview(): void {
+/** Resolves once the preview accepts connections. */
+async function startPreview(): Promise<void> {
   const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
   const preview = spawn(
     process.execPath,
@@ -49,6 +52,8 @@ function startPreview(): void {
   );
   preview.once('exit', code => process.exit(code ?? 0));
   process.once('exit', () => preview.kill());
+  const statusUrl = `http://localhost:${DEV_PREVIEW_PORT}/status`;
+  while (!(await fetch(statusUrl).catch(() => null))) await sleep(PREVIEW_POLL_INTERVAL_MS);
 }
 
 async function main(): Promise<void> {
@@ -74,10 +79,12 @@ async function main(): Promise<void> {
   allowPreviewOrigin(app.httpServer);
   await app.listen();
   await seedDatabase(app.context);
+  // The seeded accounts are already verified, so their emails would only mislead.
+  adapters.mailer.messages.length = 0;
   await startJobRunner(app.context);
   serveRecords(adapters);
-  startPreview();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(0));
+  await startPreview();
   console.log(INSTRUCTIONS);
 }
 
