@@ -13,7 +13,7 @@ function waitForConnection(page) {
   );
 }
 
-async function placeCall(circle) {
+async function initiateCall(circle) {
   const phone = await session.openPhone({ account: circle.owner });
   await waitForConnection(phone);
   await phone.getByRole('button', { name: 'Call Rosa' }).click();
@@ -23,7 +23,7 @@ async function placeCall(circle) {
 async function connectCall(circle) {
   const tablet = await session.openTablet({ circle });
   await waitForConnection(tablet);
-  const phone = await placeCall(circle);
+  const phone = await initiateCall(circle);
   await tablet.getByRole('heading', { name: 'Ana' }).waitFor();
   await tablet.getByRole('button', { name: 'Answer' }).click();
   await tablet.getByTestId('remoteVideo').waitFor();
@@ -59,7 +59,7 @@ it('confirms a reminder from its banner without ending the call', async () => {
 });
 
 it('shows a call to an offline tablet as missed on the dashboard', async () => {
-  const phone = await placeCall(await createTestCircle(session.server));
+  const phone = await initiateCall(await createTestCircle(session.server));
   await phone.getByText('The tablet is offline. It may be turned off').waitFor();
   await phone.getByRole('button', { name: 'Close' }).click();
   expect(await phone.getByText(/From Ana/).innerText()).toMatch(

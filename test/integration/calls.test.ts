@@ -9,7 +9,7 @@ import {
   connectCall,
   getCall,
   listHeldResources,
-  placeCall,
+  initiateCall,
   ringTablet,
   runCallClock,
   waitForCallResponses,
@@ -76,7 +76,7 @@ describe('ringing', () => {
   it('tells a second caller that the tablet is busy, and keeps the first call', async () => {
     const { circle, tablet } = await startConnectedCall();
     const secondPhone = await startTestPhone(app, { account: await addTestMember(app, circle) });
-    await placeCall(secondPhone, circle);
+    await initiateCall(secondPhone, circle);
     await expectCallEnded('busy', secondPhone);
     expect(getCall(tablet)).toMatchObject({ callerId: circle.owner.id, phase: 'connected' });
   });
@@ -84,14 +84,14 @@ describe('ringing', () => {
   it('tells the caller that the tablet is offline', async () => {
     const circle = await createTestCircle(app);
     const phone = await startTestPhone(app, { account: circle.owner });
-    await placeCall(phone, circle);
+    await initiateCall(phone, circle);
     await expectCallEnded('deviceOffline', phone);
   });
 
   it('does not ring later for a call that was placed offline', async () => {
     const { circle, phone } = await startClients();
     await disconnectClient(phone);
-    await placeCall(phone, circle);
+    await initiateCall(phone, circle);
     await expectCallEnded('network', phone);
     phone.setOnline(true);
     await waitForCallResponses(phone);
@@ -106,7 +106,7 @@ describe('camera and microphone', () => {
   ])('does not ring the tablet after %s on the phone', async (outcome, failure) => {
     const { circle, phone } = await startClients();
     Object.assign(phone.callMedia, failure);
-    await placeCall(phone, circle);
+    await initiateCall(phone, circle);
     await expectCallEnded(outcome, phone);
     await waitForCallResponses(phone);
     expect(await listTestCalls(circle)).toEqual([]);
@@ -138,7 +138,7 @@ describe('camera and microphone', () => {
 
   it('opens one camera each after a double tap on Call and on Answer', async () => {
     const { circle, phone, tablet } = await startClients();
-    await Promise.all([placeCall(phone, circle), ringTablet({ circle, phone, tablet })]);
+    await Promise.all([initiateCall(phone, circle), ringTablet({ circle, phone, tablet })]);
     const { calls } = tablet.getServices();
     await Promise.all([calls.answerCall(), calls.answerCall()]);
     expect([phone, tablet].map(client => client.callMedia.openStreamCount)).toEqual([1, 1]);

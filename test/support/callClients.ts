@@ -9,9 +9,9 @@ export function getCall(client) {
   return selectCurrentCall(client.getState());
 }
 
-export function placeCall(phone, circle) {
+export function initiateCall(phone, circle) {
   const { accountId, calls } = phone.getServices();
-  return calls.placeCall(circle.id, accountId);
+  return calls.initiateCall(circle.id, accountId);
 }
 
 export function waitForOutcome(client) {
@@ -19,7 +19,7 @@ export function waitForOutcome(client) {
 }
 
 export async function ringTablet({ circle, phone, tablet }) {
-  await placeCall(phone, circle);
+  await initiateCall(phone, circle);
   await waitUntil(() => getCall(tablet)?.phase === 'incoming');
 }
 

@@ -17,7 +17,7 @@ export function CallButton(): ReactElement | null {
       icon={Video}
       label={t('call')}
       accessibilityLabel={t('callSenior', { name: seniorName })}
-      onPress={() => calls.placeCall(circleId, accountId)}
+      onPress={() => calls.initiateCall(circleId, accountId)}
     />
   );
 }

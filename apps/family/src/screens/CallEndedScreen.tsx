@@ -36,7 +36,7 @@ export function CallEndedScreen({ call, outcome, seniorName }: CallEndedScreenPr
         <Button
           icon={Video}
           label={t('callAgain')}
-          onPress={() => calls.placeCall(call.circleId, call.callerId)}
+          onPress={() => calls.initiateCall(call.circleId, call.callerId)}
         />
       )}
       <Button variant="outlined" label={tCommon('close')} onPress={calls.closeCall} />

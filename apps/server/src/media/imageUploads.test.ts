@@ -38,7 +38,7 @@ function listFiles() {
 }
 
 /** Sends the headers and the first bytes of a 1 MB upload. */
-function startPartialUpload(token) {
+function startPartialImageUpload(token) {
   const request = createRequest(`${app.url}/media`, {
     method: 'POST',
     headers: {
@@ -139,7 +139,7 @@ describe('refused uploads', async () => {
     ['an account', async () => (await createTestAccount(app)).token],
     ['a tablet', async () => (await createTestDevice(app)).deviceToken],
   ])('returns 403 to %s without a circle before the body has arrived', async (_name, getToken) => {
-    const request = startPartialUpload(await getToken());
+    const request = startPartialImageUpload(await getToken());
     const [response] = await once(request, 'response');
     request.destroy();
     expect(response.statusCode).toBe(403);
@@ -147,7 +147,7 @@ describe('refused uploads', async () => {
 
   it('stores no file when the client aborts', async () => {
     const expectedFiles = await listFiles();
-    const request = startPartialUpload(circle.owner.token);
+    const request = startPartialImageUpload(circle.owner.token);
     const [serverRequest, serverResponse] = await once(app.httpServer, 'request');
     await waitUntil(() => serverRequest.readableDidRead);
     request.destroy();

@@ -3,7 +3,7 @@ import { callClosed } from './callSlice';
 
 export interface CallService {
   /** Rings the tablet of `circleId`. `callerId` is the signed-in account. */
-  placeCall(circleId: string, callerId: string): Promise<void>;
+  initiateCall(circleId: string, callerId: string): Promise<void>;
   answerCall(): Promise<void>;
   /** Declines, cancels or hangs up the current call, or dismisses its outcome if it has ended. */
   closeCall(): void;
@@ -32,10 +32,10 @@ export function startCallService(dependencies: CallDependencies): CallService {
   onStop(() => session?.hangUp());
 
   return {
-    async placeCall(circleId, callerId) {
+    async initiateCall(circleId, callerId) {
       if (session?.isOpen()) return;
       session = createCallSession(dependencies, { id: adapters.generateId(), circleId, callerId });
-      await session.placeCall();
+      await session.initiateCall();
     },
     answerCall: async () => session?.answerCall(),
     closeCall() {

@@ -33,11 +33,11 @@ export interface CallDependencies extends RuntimeScope {
   store: Pick<Store, 'dispatch'>;
 }
 
-/** One call on this device. The caller starts with `placeCall`, the callee with `receiveCall`. */
+/** One call on this device. The caller starts with `initiateCall`, the callee with `receiveCall`. */
 export interface CallSession {
   callId: string;
   isOpen(): boolean;
-  placeCall(): Promise<void>;
+  initiateCall(): Promise<void>;
   receiveCall(iceServers: IceServer[]): void;
   answerCall(): Promise<void>;
   hangUp(): void;
@@ -166,7 +166,7 @@ export function createCallSession(dependencies: CallDependencies, call: CallIden
   return {
     callId,
     isOpen: () => !hasEnded,
-    async placeCall() {
+    async initiateCall() {
       store.dispatch(callOpened({ ...call, phase: 'preparing' }));
       localStream = await openLocalStream();
       if (!localStream) return;

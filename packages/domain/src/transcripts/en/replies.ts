@@ -14,8 +14,8 @@ const ACTIVITY =
 const MEAL =
   '(breakfast|lunch|dinner|supper|meal|food|snack|[some|[big|full] (glass|glasses|cup) of] (water|tea|milk|juice)|drink|glass)';
 const TREATMENT = `(${MEDICINE}|vitamin (b|c|d)|${QUALIFIER} (one|ones)|shot|jab|cream|lotion|spray|nebuli*|hearing aid*|[compression] (stockings|socks)|dressing|bandage)`;
-const THING = `${DETERMINER} (${TREATMENT}|${READING}|${ACTIVITY}|${MEAL})`;
-const OBJECT = `(${PRONOUN}|${THING} [and ${THING}|you (told me to|said|mentioned)])`;
+const TASK_PHRASE = `${DETERMINER} (${TREATMENT}|${READING}|${ACTIVITY}|${MEAL})`;
+const OBJECT = `(${PRONOUN}|${TASK_PHRASE} [and ${TASK_PHRASE}|you (told me to|said|mentioned)])`;
 
 const ADVERB =
   '[already|just [now|this (minute|second)]|only just|definitely|certainly|sure|really]';
@@ -43,12 +43,12 @@ export const replies: ReplyPhrases = {
   completion: [
     `[(it|that|everything) is|that (ones|one is)|(they|those) are|i am|(it|that) (has|is) [all] been] ${ADVERB} [all|both] (done|finished|complete|completed|taken care of|sorted) ${EARLIER_TODAY}`,
     `[(it|that) is [been]|they (are|have been)] ${ADVERB} [all|both] taken ${EARLIER_TODAY}`,
-    `[that is] ${THING} [is|are|(has|have) been] ${ADVERB} [all] (done|taken|finished|checked|completed) ${EARLIER_TODAY}`,
+    `[that is] ${TASK_PHRASE} [is|are|(has|have) been] ${ADVERB} [all] (done|taken|finished|checked|completed) ${EARLIER_TODAY}`,
     `${DETERMINER} ${TREATMENT} (is|are) (in|on)`,
     `${SUBJECT} (took|taken|had|did|done|finished [taking|doing]|completed|swallowed|drank|drunk|ate|eaten|used|applied|checked|measured|tested|injected|(took|taken) care of|(seen|saw) to|dealt with|handled) ${OBJECT} ${EARLIER_TODAY}`,
     `i ${ADVERB} did [indeed] (take|do|have|finish|check|drink|use|go for) ${OBJECT} ${EARLIER_TODAY}`,
     `${SUBJECT} (finished|done|taken|already took|completed|eaten|ate|exercised|walked|showered|stretched|measured) ${EARLIER_TODAY}`,
-    `${SUBJECT} put (${OBJECT} (in|on)|(in|on) ${THING}|${DETERMINER} (drops|eyedrops)) ${EARLIER_TODAY}`,
+    `${SUBJECT} put (${OBJECT} (in|on)|(in|on) ${TASK_PHRASE}|${DETERMINER} (drops|eyedrops)) ${EARLIER_TODAY}`,
     `${SUBJECT} ((went|been|gone) [out] (for|on)|(got|came|come) back from) ${DETERMINER} ${ACTIVITY} ${EARLIER_TODAY}`,
     `${SUBJECT} ((gave|given) myself|changed) ${DETERMINER} ${TREATMENT} ${EARLIER_TODAY}`,
     `${SUBJECT} ((brushed|cleaned) my teeth|weighed myself|(fed|walked) (the|my) (cat|dog)|watered (the|my) plants|locked (up|the door*)) ${EARLIER_TODAY}`,
@@ -56,7 +56,7 @@ export const replies: ReplyPhrases = {
     '[i] (already|just) (did|have)|i (did|have) (already|just now)|done and dusted',
     '[you can] mark (it|that|this) [as] (done|taken|complete)',
     `(${DETERMINER} ${MEDICINE}|it|they) (went|has gone|have gone) down (fine|the hatch)`,
-    `${THING} i ${ADVERB} [have] ${ADVERB} (took|taken|had|done) ${EARLIER_TODAY}`,
+    `${TASK_PHRASE} i ${ADVERB} [have] ${ADVERB} (took|taken|had|done) ${EARLIER_TODAY}`,
     `(the|my) (nurse|carer|caregiver|aide|daughter|son|wife|husband) (gave|brought) (${OBJECT} to me|me ${OBJECT}) and i (took|had|swallowed) ${PRONOUN}`,
     `i remembered [to (take|do)] ${OBJECT}|i ${ADVERB} (have done|did) so`,
     `have (taken|done) ${OBJECT}`,

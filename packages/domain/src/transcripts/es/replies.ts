@@ -6,8 +6,8 @@ const QUALIFIER =
 // Counts stop at four, because a larger one may report an overdose.
 const DETERMINER = '[todas|todos|toda|todo] [el|la|los|las|mi|mis|un|una] [dos|tres|cuatro|2|3|4]';
 const TASK = `(${MEDICINE}|crema|audífonos|medias|presión|tensión|azúcar|glucosa|temperatura|paseo|paseíto|caminata|vuelta|ejercicio*|estiramientos|gimnasia|terapia|tarea|desayuno|almuerzo|comida|cena|[(vaso|vasos|vasito) de] (agua|agüita|leche))`;
-const THING = `(${DETERMINER} ${TASK} [${QUALIFIER}]|(la|las) ${QUALIFIER})`;
-const OBJECT = `(${THING} [y ${THING}]|todo|todas|todos|toditas|eso|la mía|las mías|(las|los) (dos|tres))`;
+const TASK_PHRASE = `(${DETERMINER} ${TASK} [${QUALIFIER}]|(la|las) ${QUALIFIER})`;
+const OBJECT = `(${TASK_PHRASE} [y ${TASK_PHRASE}]|todo|todas|todos|toditas|eso|la mía|las mías|(las|los) (dos|tres))`;
 const CLITIC = '(lo|la|los|las)';
 
 // These differ from an imperative only by their accent, so they need a word before them.
@@ -33,18 +33,18 @@ export const replies: ReplyPhrases = {
   completion: [
     '[ya] [todo|todas|todos|eso|esa|esas] [ya] [está|están|quedó] [todo] (listo|listito|hecho|hechito|tomadit*|hecha|hechos|terminado|completado|resuelto|tomada|tomadas|tomado|tomados|puesta|puestas) [ya]',
     '[eso|esa|ese] ya (está|estuvo|quedó) [todo]|[ya] (terminé|acabé)|misión cumplida|ya me (encargué|ocupé) [de eso]',
-    `${THING} [ya] [está|están] (tomad*|hech*|puest*|terminad*|medid*|lista|listas)`,
-    `[${THING}|eso|esa|esas|ese|esos] ${SUBJECT} [me] ${CLITIC} ${DID} [ya] [${OBJECT}] ${EARLIER_TODAY}`,
+    `${TASK_PHRASE} [ya] [está|están] (tomad*|hech*|puest*|terminad*|medid*|lista|listas)`,
+    `[${TASK_PHRASE}|eso|esa|esas|ese|esos] ${SUBJECT} [me] ${CLITIC} ${DID} [ya] [${OBJECT}] ${EARLIER_TODAY}`,
     `${SUBJECT} (yo|ya|sí|me|recién) ${AMBIGUOUS_PRETERITE} [ya] ${OBJECT} ${EARLIER_TODAY}`,
     `${SUBJECT} [me] (${PRETERITE}|he ${PARTICIPLE}) [ya] ${OBJECT} ${EARLIER_TODAY}`,
     `[yo] (ya|sí) [me] ${DID} ${EARLIER_TODAY}`,
     `${SUBJECT} [me] [${CLITIC}] (acabo|terminé|acabé) de ${INFINITIVE} [${OBJECT}] ${EARLIER_TODAY}`,
     `(yo|ya|sí) (caminé|desayuné|almorcé|cené|comí|terminé|acabé|cumplí) ${EARLIER_TODAY}`,
     `${SUBJECT} he (terminado|acabado|caminado|paseado|desayunado|almorzado|comido|cenado) ${EARLIER_TODAY}`,
-    `${SUBJECT} ((salí|fui|he (salido|ido)) a (caminar|pasear|andar|dar ${THING})|(volví|regresé|he vuelto|vengo|acabo de (volver|regresar|llegar)) (de (caminar|pasear)|(de|del) ${THING})) ${EARLIER_TODAY}`,
+    `${SUBJECT} ((salí|fui|he (salido|ido)) a (caminar|pasear|andar|dar ${TASK_PHRASE})|(volví|regresé|he vuelto|vengo|acabo de (volver|regresar|llegar)) (de (caminar|pasear)|(de|del) ${TASK_PHRASE})) ${EARLIER_TODAY}`,
     `${SUBJECT} me (inyecté|pinché|bañé|duché|pesé|(lavé|cepillé) los dientes|he (duchado|bañado|pesado|pinchado)) ${EARLIER_TODAY}`,
     `${SUBJECT} (regué las plantas|cerré la puerta|[le] di de comer (al|a la) (gat*|perr*))`,
-    `[ya] (${CLITIC} tengo (hech*|tomad*|puest*)|tengo (hech*|puest*) ${THING})`,
+    `[ya] (${CLITIC} tengo (hech*|tomad*|puest*)|tengo (hech*|puest*) ${TASK_PHRASE})`,
     `${SUBJECT} [me] (di|he dado) (el|la|mi|un|una) (paseo|paseíto|caminata|vuelta) ${EARLIER_TODAY}`,
   ],
   affirmation: [
