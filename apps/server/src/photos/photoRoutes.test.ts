@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { getMediaId } from '@kinbell/domain';
@@ -143,8 +143,11 @@ describe('avatars', () => {
   });
 
   it('keeps one file after concurrent uploads', async () => {
-    const avatarUrls = await Promise.all([setTestAvatar(member), setTestAvatar(member)]);
+    const { MEDIA_DIRECTORY } = app.context.config;
+    const previousNames = readdirSync(MEDIA_DIRECTORY);
+    await Promise.all([setTestAvatar(member), setTestAvatar(member)]);
+    const addedNames = readdirSync(MEDIA_DIRECTORY).filter(name => !previousNames.includes(name));
     const { body } = await member.agent.get('/accounts/me');
-    expect(avatarUrls.filter(isFileStored)).toEqual([body.avatarUrl]);
+    expect(addedNames.map(name => `/media/${name}`)).toEqual([body.avatarUrl]);
   });
 });
