@@ -61,6 +61,8 @@ describe('a socket in its handshake', () => {
   beforeAll(() => {
     app.context.io.use(async (_socket, next) => {
       await handshakeOperations.shift()?.();
+      // A room change applies after it is published, which must precede the end of the handshake.
+      await app.context.eventBus.flushEvents();
       next();
     });
   });
